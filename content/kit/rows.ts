@@ -1,5 +1,11 @@
-import { DIFFICULTIES, LANGUAGES, TERMS, type Localized } from '../../contract/curriculum';
-import type { Grade, Subject } from '../../contract/curriculum';
+import {
+  DIFFICULTIES,
+  LANGUAGES,
+  TERMS,
+  type Grade,
+  type Localized,
+  type Subject,
+} from '../../contract/curriculum';
 import { OPTION_LETTERS, type QuestionFileRow } from '../../contract/questionFile';
 import { TopicWriter, type WrittenQuestion } from './topicWriter';
 import type { PackPlan, SubjectPlan, TopicPlan } from './types';
