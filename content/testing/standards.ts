@@ -3,10 +3,13 @@ import { DIFFICULTIES, TERMS, type Grade, type Subject } from '../../contract/cu
 import type { QuestionFileRow } from '../../contract/questionFile';
 import { gradeRows, packRows } from '../kit/rows';
 import type { PackPlan, SubjectPlan } from '../kit/types';
+import { blindAnswerFaults, readBlindAnswers } from './blindAnswers';
 import { answerFaults, blindScores, wordingFaults } from './faults';
 import type { Solvers } from './solver';
 
 type Rows = readonly QuestionFileRow[];
+/** Facts cannot be computed, so they are checked against answers given without the key. */
+type Check = Solvers | 'blind';
 
 const COMPUTED = { topics: 6, firstTermTopics: 2, questions: 600, firstTermQuestions: 200 };
 const WRITTEN = { ...COMPUTED, questions: 200, firstTermQuestions: 100 };
@@ -35,14 +38,20 @@ function faultsByKind(rows: Rows, find: (row: QuestionFileRow) => string[]): str
   return [...examples.values()];
 }
 
-function itIsSound(rows: Rows, solvers: Solvers) {
+function itIsSound(subject: Subject, rows: Rows, check: Check) {
   it('has ids of its own and clean wording in three languages', () => {
     expect(valuesOf(rows, 'id')).toHaveLength(rows.length);
     expect(faultsByKind(rows, wordingFaults)).toEqual([]);
   });
 
   it('has exactly one right option, by an independent check', () => {
-    expect(faultsByKind(rows, (row) => answerFaults(row, solvers[row.kind ?? '']))).toEqual([]);
+    const answers = readBlindAnswers(subject);
+    const faults = faultsByKind(rows, (row) =>
+      check === 'blind'
+        ? blindAnswerFaults(row, answers)
+        : answerFaults(row, check[row.kind ?? '']),
+    );
+    expect(faults).toEqual([]);
   });
 }
 
@@ -70,7 +79,7 @@ function itSpreadsMathematics(rows: Rows) {
 }
 
 /** Holds a subject's grades to the starter bank's standards. */
-export function describeGrades(plan: SubjectPlan, grades: readonly Grade[], solvers: Solvers) {
+export function describeGrades(plan: SubjectPlan, grades: readonly Grade[], check: Check) {
   describe.each(grades)(`${plan.subject}, grade %i`, (grade) => {
     const rows = gradeRows(plan, grade);
     const firstTerm = rows.filter((row) => row.term === '1');
@@ -99,7 +108,7 @@ export function describeGrades(plan: SubjectPlan, grades: readonly Grade[], solv
     });
 
     if (isMath) itSpreadsMathematics(rows);
-    itIsSound(rows, solvers);
+    itIsSound(plan.subject, rows, check);
     itResistsGuessing(rows);
   });
 }
@@ -113,7 +122,7 @@ export function describePack(pack: PackPlan, solvers: Solvers) {
       expect(valuesOf(rows, 'kind').length).toBeGreaterThanOrEqual(15);
     });
 
-    itIsSound(rows, solvers);
+    itIsSound(pack.subject, rows, solvers);
     itResistsGuessing(rows);
   });
 }
