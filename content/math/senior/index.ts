@@ -1,0 +1,1 @@
+export { SENIOR_TOPICS } from './topics';

@@ -1,0 +1,5 @@
+export * from '../../../kit';
+export * from './choices';
+export * from './notation';
+export * from './phrases';
+export * from './template';
