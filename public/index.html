@@ -1,0 +1,48 @@
+<!doctype html>
+<html lang="az">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#F0F7FF" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#1A1A2E" media="(prefers-color-scheme: dark)" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: #f0f7ff;
+        --focus: #1e293b;
+        -webkit-tap-highlight-color: transparent;
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid var(--focus);
+        outline-offset: 2px;
+      }
+      input:focus-visible,
+      [tabindex='-1']:focus-visible {
+        outline: none;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #1a1a2e;
+          --focus: #ffffff;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>JavaScript lazımdır. JavaScript is needed. Нужен JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,61 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useIsConnected } from '@/hooks/useIsConnected';
+import { useDates } from '@/i18n/dates';
+import { isUnreachable } from '@/services/api/ApiError';
+
+import { Notice } from './Notice';
+import { Page, type PageProps } from './Page';
+import { ErrorState, LoadingState } from './States';
+
+interface QueryViewProps<Data> {
+  query: UseQueryResult<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+/** A query's data, or its loading, locked or error state. */
+export function QueryView<Data>({ query, children }: QueryViewProps<Data>) {
+  if (query.data !== undefined) return children(query.data);
+  if (query.error && !query.isFetching) {
+    return <ErrorState error={query.error} onRetry={() => query.refetch()} />;
+  }
+  return <LoadingState />;
+}
+
+export function OfflineBanner({ savedAt }: { savedAt: number }) {
+  const { t } = useTranslation();
+  const time = useDates().dayAndTime(savedAt);
+  return (
+    <Notice
+      mood="warm"
+      icon={WifiOff}
+      testID="offline-banner"
+      text={t('common.offlineSince', { time })}
+    />
+  );
+}
+
+/** A Page of one query, with pull to refresh and the Offline banner over cached data. */
+export function QueryPage<Data>({
+  query,
+  children,
+  footer,
+  ...page
+}: QueryViewProps<Data> & Omit<PageProps, 'children' | 'pinned' | 'onRefresh'>) {
+  const isConnected = useIsConnected();
+  const hasData = query.data !== undefined;
+  const isOffline = hasData && (!isConnected || isUnreachable(query.error));
+  return (
+    <Page
+      {...page}
+      onRefresh={query.refetch}
+      pinned={isOffline && <OfflineBanner savedAt={query.dataUpdatedAt} />}
+      footer={hasData && footer}
+    >
+      <QueryView query={query}>{children}</QueryView>
+    </Page>
+  );
+}

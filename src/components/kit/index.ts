@@ -1,0 +1,18 @@
+export { AppText } from './AppText';
+export { Avatar } from './Avatar';
+export { Button, IconButton } from './Button';
+export { Card, Divider, SectionCard } from './Card';
+export { Chips, type ChipChoice } from './Chips';
+export { Dialog } from './Dialog';
+export { FieldFrame, PasswordField, TextField, type TextFieldProps } from './Field';
+export { disc, Icon, IconDisc, type Glyph } from './Icon';
+export { ListRow } from './ListRow';
+export { Meter } from './Meter';
+export { Notice, Tag } from './Notice';
+export { Page } from './Page';
+export { OfflineBanner, QueryPage, QueryView } from './QueryPage';
+export { Sheet } from './Sheet';
+export { Column, Row } from './Stack';
+export { EmptyState, ErrorNotice, ErrorState, LoadingState, LockedState } from './States';
+export { ToastHost } from './Toast';
+export { Touchable } from './Touchable';

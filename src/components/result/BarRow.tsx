@@ -1,0 +1,23 @@
+import { AppText, Column, Meter, Row } from '../kit';
+
+interface BarRowProps {
+  name: string;
+  value: string;
+  /** From 0 to 1. */
+  share: number;
+}
+
+/** A name and its figure, over a bar. */
+export function BarRow({ name, value, share }: BarRowProps) {
+  return (
+    <Column gap="xs" accessible>
+      <Row spread gap="md">
+        <AppText variant="small">{name}</AppText>
+        <AppText variant="small" bold style={{ flexShrink: 0 }}>
+          {value}
+        </AppText>
+      </Row>
+      <Meter share={share} />
+    </Column>
+  );
+}

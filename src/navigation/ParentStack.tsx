@@ -1,0 +1,15 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { Page } from '@/components/kit';
+
+import { STACK_OPTIONS } from './stackOptions';
+
+const Stack = createNativeStackNavigator();
+
+export function ParentStack() {
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="Start">{() => <Page />}</Stack.Screen>
+    </Stack.Navigator>
+  );
+}
