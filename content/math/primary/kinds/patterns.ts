@@ -56,7 +56,7 @@ function stepsFor(top: number): number[] {
 }
 
 export const numberRow = scaledKind('p-number-row', [1, 4], (dice, top, level) => {
-  const step = dice.pick(stepsFor(top));
+  const step = dice.pick(stepsFor(top).filter((size) => size * 5 <= top));
   const length = top <= 20 ? 4 : 5;
   const start = dice.int(0, top - step * (length - 1));
   const isRising = level === 1 || dice.chance(0.4);
