@@ -21,7 +21,7 @@ const FUNCTIONS: Record<string, (value: number) => number> = {
 const CONSTANTS: Variables = { π: Math.PI, e: Math.E };
 
 export const isClose = (a: number, b: number): boolean =>
-  a === b || Math.abs(a - b) <= 1e-9 * Math.max(Math.abs(a), Math.abs(b)) || isDust(a, b);
+  a === b || Math.abs(a - b) < 1e-9 * Math.max(Math.abs(a), Math.abs(b)) || isDust(a, b);
 
 /** What rounding leaves of an exact zero, as in cos 90°. */
 const isDust = (a: number, b: number) => a * b === 0 && Math.abs(a - b) < 1e-11;
