@@ -1,0 +1,27 @@
+import { say, UNITS } from '../kit';
+
+export const UNIT = {
+  ...UNITS,
+  none: null,
+  celsius: say('°C', '°C', '°C'),
+  kelvin: say('K', 'K', 'К'),
+  percent: say('%', '%', '%'),
+  degree: say('°', '°', '°'),
+  nm: say('nm', 'nm', 'нм'),
+  mPerS2: say('m/san²', 'm/s²', 'м/с²'),
+  gPerCm3: say('q/sm³', 'g/cm³', 'г/см³'),
+  newton: say('N', 'N', 'Н'),
+  momentum: say('kq·m/san', 'kg·m/s', 'кг·м/с'),
+  kPa: say('kPa', 'kPa', 'кПа'),
+  joule: say('C', 'J', 'Дж'),
+  mJ: say('mC', 'mJ', 'мДж'),
+  kJ: say('kC', 'kJ', 'кДж'),
+  eV: say('eV', 'eV', 'эВ'),
+  watt: say('Vt', 'W', 'Вт'),
+  ampere: say('A', 'A', 'А'),
+  volt: say('V', 'V', 'В'),
+  ohm: say('Om', 'Ω', 'Ом'),
+  coulomb: say('Kl', 'C', 'Кл'),
+  microcoulomb: say('mkKl', 'µC', 'мкКл'),
+  hertz: say('Hs', 'Hz', 'Гц'),
+};
