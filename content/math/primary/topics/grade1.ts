@@ -2,13 +2,17 @@ import * as sums from '../kinds/addingAndSubtracting';
 import * as stories from '../kinds/additionStories';
 import * as comparing from '../kinds/comparing';
 import * as counting from '../kinds/counting';
+import * as data from '../kinds/dataAndChance';
+import * as geometry from '../kinds/geometry';
+import * as measures from '../kinds/measures';
 import * as patterns from '../kinds/patterns';
 import * as places from '../kinds/placeValue';
+import * as daily from '../kinds/timeAndMoney';
 import { AROUND_10, TO_10, TO_100, TO_20, TO_50 } from '../numbers';
 import { topicsOf } from './topic';
 
 // Small numbers allow only so many different questions, so term 1 asks for fewer.
-const topic = topicsOf(1, (term) => (term === 1 ? 40 : 42));
+const topic = topicsOf(1, (term) => (term === 1 ? 44 : 46));
 
 export const GRADE_1_TOPICS = [
   topic(
@@ -101,6 +105,17 @@ export const GRADE_1_TOPICS = [
   ),
   topic(
     2,
+    'shapes',
+    ['Həndəsi fiqurlar', 'Shapes and lines', 'Фигуры и линии'],
+    [
+      geometry.countCorners,
+      geometry.stickShapes,
+      geometry.brokenLine(TO_20),
+      patterns.shapePattern,
+    ],
+  ),
+  topic(
+    2,
     'adding-to-20',
     ['20 dairəsində toplama', 'Adding within 20', 'Сложение в пределах 20'],
     [
@@ -143,6 +158,19 @@ export const GRADE_1_TOPICS = [
     ],
   ),
   topic(
+    3,
+    'measuring',
+    ['Uzunluq, kütlə və tutum', 'Length, mass and capacity', 'Длина, масса и вместимость'],
+    [
+      measures.rulerReading,
+      measures.fillBarrel(TO_20),
+      measures.convertMeasure,
+      measures.balanceScales,
+      measures.measureLeft,
+      measures.largestMeasure,
+    ],
+  ),
+  topic(
     4,
     'numbers-to-100',
     ['100 dairəsində ədədlər', 'Numbers to 100', 'Числа до 100'],
@@ -152,9 +180,28 @@ export const GRADE_1_TOPICS = [
       places.fromPlaces(TO_100),
       places.missingPlacePart(TO_100),
       comparing.orderNumbers(TO_100),
-      patterns.numberRow(TO_50),
       places.buildFromDigits(TO_100),
       counting.numbersBetween(TO_100),
+      patterns.numberRow(TO_50),
     ],
+  ),
+  topic(
+    4,
+    'time-and-money',
+    ['Vaxt və pul', 'Time and money', 'Время и деньги'],
+    [
+      daily.clockHands,
+      daily.wholeHours,
+      daily.dayOfWeek,
+      daily.countCoins,
+      daily.change(TO_20),
+      daily.shortOfMoney(TO_20),
+    ],
+  ),
+  topic(
+    4,
+    'data',
+    ['Cədvəl və piktoqram', 'Tables and picture charts', 'Таблицы и пиктограммы'],
+    [data.scoreTable(TO_20), data.pictograph, data.diceRolls],
   ),
 ];
