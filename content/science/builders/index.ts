@@ -1,0 +1,4 @@
+export * from './facts';
+export * from './groups';
+export * from './puzzles';
+export * from './sequences';
