@@ -248,8 +248,8 @@ H₂CO₃; CH₃COOH; H₂S
 Suda onların molekullarının yalnız az hissəsi ionlara ayrılır. | In water only a few of their molecules split into ions. | В воде на ионы распадается лишь малая часть их молекул.
 
 Qeyri-elektrolitlər | Non-electrolytes | Неэлектролиты
-qlükoza; saxaroza; etanol | glucose; sucrose; ethanol | глюкоза; сахароза; этанол
-Onlar suda molekul halında qalır və cərəyan keçirmir. | They stay as molecules in water and carry no current. | В воде они остаются молекулами и не проводят ток.
+C₆H₁₂O₆; C₁₂H₂₂O₁₁; C₂H₅OH
+Şəkərlər və spirt suda molekul halında qalır və cərəyan keçirmir. | Sugars and alcohol stay as molecules in water and carry no current. | Сахара и спирт в воде остаются молекулами и не проводят ток.
 `,
   ),
 ];

@@ -93,7 +93,7 @@ neyron; eritrosit; leykosit | neuron; erythrocyte; leucocyte | нейрон; э�
 Hüceyrə canlının ən kiçik quruluş vahididir. | A cell is the smallest unit of a living thing. | Клетка — наименьшая единица живого.
 
 Orqanlar | Organs | Органы
-qaraciyər; yarpaq; böyrək; kök | liver; leaf; kidney; root | печень; лист; почка; корень
+qaraciyər; yarpaq; böyrək; mədə | liver; leaf; kidney; stomach | печень; лист; почка; желудок
 Orqan bir neçə toxumadan qurulur və müəyyən iş görür. | An organ is built of several tissues and has its own job. | Орган состоит из нескольких тканей и выполняет свою работу.
 
 Bütöv orqanizmlər | Whole organisms | Целые организмы
