@@ -1,4 +1,4 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,23 +38,26 @@ export function OfflineBanner({ savedAt }: { savedAt: number }) {
   );
 }
 
-/** A Page of one query, with pull to refresh and the Offline banner over cached data. */
-export function QueryPage<Data>({
-  query,
-  children,
-  footer,
-  ...page
-}: QueryViewProps<Data> & Omit<PageProps, 'children' | 'pinned' | 'onRefresh'>) {
+interface QueryPageProps<Data>
+  extends QueryViewProps<Data>, Omit<PageProps, 'children' | 'pinned' | 'onRefresh'> {
+  /** Stands first in every state, also while loading or after an error. */
+  lead?: ReactNode;
+}
+
+/** A Page led by one query, with pull to refresh and the Offline banner over cached data. */
+export function QueryPage<Data>({ query, lead, children, footer, ...page }: QueryPageProps<Data>) {
+  const client = useQueryClient();
   const isConnected = useIsConnected();
   const hasData = query.data !== undefined;
   const isOffline = hasData && (!isConnected || isUnreachable(query.error));
   return (
     <Page
       {...page}
-      onRefresh={query.refetch}
+      onRefresh={() => client.refetchQueries({ type: 'active' })}
       pinned={isOffline && <OfflineBanner savedAt={query.dataUpdatedAt} />}
       footer={hasData && footer}
     >
+      {lead}
       <QueryView query={query}>{children}</QueryView>
     </Page>
   );

@@ -55,6 +55,7 @@ export const practice = defineMessages({
     en: { one: '{{count}} question', other: '{{count}} questions' },
     ru: { one: '{{count}} вопрос', few: '{{count}} вопроса', many: '{{count}} вопросов' },
   },
+  couldNotStart: { az: 'Başlamaq olmadı', en: 'Could not start', ru: 'Не удалось начать' },
   tryAnother: { az: 'Başqa fənn seç.', en: 'Pick another subject.', ru: 'Выбери другой предмет.' },
   locked: {
     az: 'Riyaziyyat üzrə məşq həmişə açıqdır.',
@@ -69,11 +70,6 @@ export const packs = defineMessages({
     az: 'Olimpiada sualları, hər dəfə {{number}} yeni sual. Toplu bitənədək heç biri təkrarlanmır.',
     en: 'Olympiad questions, {{number}} new ones at a time. None repeats until the pack is used up.',
     ru: 'Олимпиадные задачи, по {{number}} новых за раз. Пока сборник не пройден, они не повторяются.',
-  },
-  locked: {
-    az: 'Olimpiada topluları üçün abunəlik lazımdır.',
-    en: 'Olympiad packs need access.',
-    ru: 'Для олимпиадных сборников нужен доступ.',
   },
   none: { az: 'Hələ toplu yoxdur', en: 'No packs yet', ru: 'Сборников пока нет' },
   noneMessage: {
@@ -139,11 +135,6 @@ export const progress = defineMessages({
       few: 'Сыграй ещё {{count}} раунда, чтобы попасть в рейтинг.',
       many: 'Сыграй ещё {{count}} раундов, чтобы попасть в рейтинг.',
     },
-  },
-  locked: {
-    az: 'Reytinq üçün abunəlik lazımdır.',
-    en: 'Leaderboards need access.',
-    ru: 'Для рейтинга нужен доступ.',
   },
 });
 

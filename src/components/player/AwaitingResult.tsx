@@ -1,0 +1,57 @@
+import Clock from 'lucide-react-native/icons/clock';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useTranslation } from 'react-i18next';
+
+import { isUnreachable } from '@/services/api/ApiError';
+
+import { Button, Column, EmptyState, ErrorState, LoadingState, Notice, Page } from '../kit';
+import { Countdown } from './Countdown';
+
+interface AwaitingResultProps {
+  failure: unknown;
+  isTimeUp: boolean;
+  /** Given while some answers have yet to beat it. */
+  deadline: number | null;
+  onRetry: () => void;
+  onLeave: () => void;
+}
+
+/** Between the last answer and the result: a spinner, or what the wait is for. */
+export function AwaitingResult({
+  failure,
+  isTimeUp,
+  deadline,
+  onRetry,
+  onLeave,
+}: AwaitingResultProps) {
+  const { t } = useTranslation();
+  return (
+    <Page
+      title={t('result.title')}
+      footer={
+        !!failure && <Button variant="secondary" label={t('player.toHome')} onPress={onLeave} />
+      }
+    >
+      {!failure && <LoadingState />}
+      {!!failure && !isUnreachable(failure) && <ErrorState error={failure} onRetry={onRetry} />}
+      {isUnreachable(failure) && (
+        <EmptyState
+          mood="warm"
+          icon={isTimeUp ? Clock : CloudUpload}
+          title={t(isTimeUp ? 'player.timeUp' : 'player.queuedTitle')}
+          message={t(isTimeUp ? 'player.timeUpMessage' : 'player.queuedMessage')}
+        >
+          {deadline !== null && !isTimeUp && (
+            <Notice mood="warm" text={t('player.queuedDeadline')}>
+              <Column centered>
+                <Countdown deadline={deadline} />
+              </Column>
+            </Notice>
+          )}
+          <Button icon={RotateCw} label={t('common.retry')} onPress={onRetry} />
+        </EmptyState>
+      )}
+    </Page>
+  );
+}
