@@ -50,6 +50,8 @@ function slipSizes(right: number, step: number | undefined): number[] {
   return right < 300 ? [10, 1, 11] : [10, 100, 110];
 }
 
+const isCount = (value: number | undefined): value is number =>
+  value !== undefined && Number.isInteger(value) && value > 0;
 const isNoun = (unit: Localized | Noun): unit is Noun => typeof unit.en !== 'string';
 
 /**
@@ -61,13 +63,21 @@ export function whole(
   misconceptions: readonly number[] = [],
   { unit, step }: AnswerForm = {},
 ): Pick<Draft, 'right' | 'wrong'> {
-  const side = (sign: number) =>
-    [
-      ...new Set([
-        ...misconceptions.filter((value) => (value - right) * sign > 0).slice(0, 2),
-        ...slipSizes(right, step).map((size) => right + sign * size),
-      ]),
-    ].filter((value) => Number.isInteger(value) && value > 0);
+  const [slip = 1, ...widerSlips] = slipSizes(right, step);
+  const side = (sign: number) => {
+    const [likeliest, next] = misconceptions.filter(
+      (value) => isCount(value) && (value - right) * sign > 0,
+    );
+    // A misconception gets a close neighbour too, or it would always stand out as the odd one.
+    const companion = next ?? (likeliest && likeliest + sign * slip);
+    const values = [
+      likeliest,
+      right + sign * slip,
+      companion,
+      ...widerSlips.map((size) => right + sign * size),
+    ];
+    return [...new Set(values)].filter(isCount);
+  };
   const [below, above] = [side(-1), side(1)];
   const wrong = [0, 1, 2, 3].flatMap((rank) => [below[rank] ?? [], above[rank] ?? []].flat());
   const write = (value: number): Wording => {
@@ -102,6 +112,16 @@ export const fillTheBox = (source: string): Localized =>
       'Какое число нужно вписать в окошко?',
     ),
     formula(source),
+  );
+
+export const whichFits = (shown: string): Localized =>
+  lines(
+    say(
+      'Boş xanaya bu ədədlərdən hansını yazmaq olar?',
+      'Which of these numbers fits in the box?',
+      'Какое из чисел можно вписать в окошко?',
+    ),
+    shown,
   );
 
 /** Three different items, typed so that they can be named. */

@@ -1,5 +1,16 @@
-import { CHARACTERS, counted, say, THINGS, type Character, type Dice, type Noun } from '../../kit';
+import {
+  CHARACTERS,
+  counted,
+  noun,
+  say,
+  THINGS,
+  type Character,
+  type Dice,
+  type Noun,
+} from '../../kit';
 import { threeOf } from './drafting';
+
+export const BOOK = noun('kitab', ['book', 'books'], ['книга', 'книги', 'книг']);
 
 export const children = (dice: Dice) => threeOf(dice, CHARACTERS);
 

@@ -5,6 +5,17 @@ import { sentences } from './drafting';
 export const TIMES = tex`\times`;
 export const DIVIDED = tex`\div`;
 
+export const BOTH_SIDES = say(
+  'Hər iki tərəf bərabər olmalıdır:',
+  'Both sides must be equal:',
+  'Обе части должны быть равны:',
+);
+export const WORK_BACKWARDS = say(
+  'Sondan başla və əks əməlləri et:',
+  'Start at the end and undo each step:',
+  'Иди с конца и выполняй обратные действия:',
+);
+
 // Each of these writes one finished step of a solution, such as 3 + 4 = 7.
 export const plus = (...terms: number[]): string =>
   formula(`${terms.join(' + ')} = ${tidy(sum(terms))}`);

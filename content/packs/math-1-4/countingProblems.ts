@@ -11,14 +11,14 @@ const sawnLog = kind('p-sawn-log', [1, 1], (dice) => {
   const cuts = pieces - 1;
   return {
     question: say(
-      `Bir kəsim ${minutes} dəqiqə çəkir. Kötüyü ${pieces} hissəyə bölmək neçə dəqiqə çəkər?`,
+      `Bir kəsim ${minutes} dəqiqə çəkir. Şalbanı ${pieces} hissəyə bölmək neçə dəqiqə çəkər?`,
       `One cut takes ${minutes} minutes. How many minutes does it take to saw a log into ${pieces} pieces?`,
       `Один распил занимает ${minutes} минуты. За сколько минут бревно распилят на ${pieces} ${ruForm(pieces, 'часть', 'части', 'частей')}?`,
     ),
     ...whole(cuts * minutes, [pieces * minutes]),
     explanation: sentences(
       say(
-        `Kötük əvvəlcə bir hissədir və hər kəsim bir hissə artırır. Kəsimlərin sayı: ${minus(pieces, 1)}. Vaxt:`,
+        `Şalban əvvəlcə bir hissədir və hər kəsim bir hissə artırır. Kəsimlərin sayı: ${minus(pieces, 1)}. Vaxt:`,
         `The log starts as one piece, and each cut adds one more. That takes ${minus(pieces, 1)} cuts. The time is`,
         `Сначала кусок один, и каждый распил добавляет ещё один. Распилов нужно ${minus(pieces, 1)}. Время:`,
       ),
@@ -52,7 +52,7 @@ const handshakes = kind('p-handshakes', [2, 2], (dice) => {
   const [friends, fresh] = [counted(count, FRIEND), span(1, count - 1).reverse()];
   return {
     question: say(
-      `${friends.az} görüşdü və hər ikisi bir dəfə əl sıxdı. Cəmi neçə dəfə əl sıxıldı?`,
+      `${friends.az} görüşdü və hər biri digərlərinin hər biri ilə bir dəfə əl sıxdı. Cəmi neçə dəfə əl sıxıldı?`,
       `${friends.en} meet, and each pair shakes hands once. How many handshakes are there?`,
       `Встретились ${friends.ru}, и каждый пожал руку каждому один раз. Сколько было рукопожатий?`,
     ),

@@ -68,7 +68,7 @@ const chocolateBreaks = kind('p-chocolate-breaks', [2, 2], (dice) => {
     question: say(
       `Şokolad ${rows} cərgədən ibarətdir, hər cərgədə ${columns} dilim var. Hər dəfə bir parçanı xətt boyunca ikiyə bölürlər. Bütün dilimləri ayırmaq üçün neçə dəfə bölmək lazımdır?`,
       `A chocolate bar is ${rows} squares by ${columns}. Each snap breaks one piece in two along a line. How many snaps separate all the squares?`,
-      `Плитка шоколада — ${rows} на ${columns} долек. За один раз один кусок ломают на два по линии. Сколько разломов нужно, чтобы разделить все дольки?`,
+      `Плитка шоколада разделена на дольки: ${rows} на ${columns}. За один раз один кусок ломают на два по линии. Сколько разломов нужно, чтобы разделить все дольки?`,
     ),
     ...whole(pieces - 1, [pieces, rows + columns - 2]),
     explanation: say(
@@ -132,7 +132,7 @@ const fatherAndSon = kind('p-father-and-son', [4, 4], (dice) => {
     explanation: say(
       `Yaş fərqi dəyişmir: ${minus(father, son)}. Ata üç dəfə böyük olanda bu fərq oğlun yaşının iki mislidir, yəni oğlun ${divided(2 * then, 2)} yaşı olacaq. ${minus(then, son)}.`,
       `The gap in age never changes: ${minus(father, son)}. When the father is three times as old, the gap is twice the son’s age, so the son is ${divided(2 * then, 2)}. That is in ${minus(then, son)} years.`,
-      `Разница в возрасте не меняется: ${minus(father, son)}. Когда отец втрое старше, она равна двум возрастам сына, то есть сыну будет ${divided(2 * then, 2)}. Ждать осталось ${minus(then, son)}.`,
+      `Разница в возрасте не меняется: ${minus(father, son)}. Когда отец втрое старше, она равна двум возрастам сына, то есть сыну будет ${divided(2 * then, 2)}. Число лет до этого: ${minus(then, son)}.`,
     ),
   };
 });

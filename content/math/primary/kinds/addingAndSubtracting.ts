@@ -12,7 +12,15 @@ import {
   whole,
 } from '../drafting';
 import { addends, upTo } from '../numbers';
-import { columnwise, digitsOf, explainDifference, explainSum, minus, plus } from '../working';
+import {
+  columnwise,
+  digitsOf,
+  explainDifference,
+  explainSum,
+  minus,
+  plus,
+  WORK_BACKWARDS,
+} from '../working';
 
 export const add = scaledKind('p-add', [1, 3], (dice, top, level) => {
   const [a, b, total] = addends(dice, top, level);
@@ -123,14 +131,7 @@ export const threeTerms = scaledKind('p-three-terms', [3, 5], (dice, top, level)
     return {
       question: fillTheBox(`□ ${move(start, middle)} ${move(middle, end)} = ${end}`),
       ...whole(start, [2 * end - start, middle]),
-      explanation: sentences(
-        say(
-          'Sondan başla və əks əməlləri et:',
-          'Start at the end and undo each step:',
-          'Иди с конца и выполняй обратные действия:',
-        ),
-        `${step(end, middle)}; ${step(middle, start)}.`,
-      ),
+      explanation: sentences(WORK_BACKWARDS, `${step(end, middle)}; ${step(middle, start)}.`),
     };
   }
   return {

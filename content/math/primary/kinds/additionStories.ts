@@ -1,11 +1,11 @@
 import { counted, formula, noun, ruDid, ruForm, say, UNITS, type Dice } from '../../../kit';
 import { kind, scaledKind, sceneFor, sentences, whole } from '../drafting';
 import { addends, upTo } from '../numbers';
-import { azOwned, children, has, howManyHas, thingFor } from '../storyCast';
+import { azOwned, BOOK, children, has, howManyHas, thingFor } from '../storyCast';
 import { minus, plus } from '../working';
 
 const BIRD = noun('quş', ['bird', 'birds'], ['птица', 'птицы', 'птиц']);
-const BOOK = noun('kitab', ['book', 'books'], ['книга', 'книги', 'книг']);
+
 const GIRL = noun('qız', ['girl', 'girls'], ['девочка', 'девочки', 'девочек']);
 const BOY = noun('oğlan', ['boy', 'boys'], ['мальчик', 'мальчика', 'мальчиков']);
 const CHILD = noun('uşaq', ['child', 'children'], ['ребёнок', 'ребёнка', 'детей']);
@@ -37,7 +37,7 @@ export const gotMore = scaledKind('p-got-more', [1, 3], (dice, top, level) => {
     ),
     say(
       `Ağacda ${birds.az} var. Daha ${b} quş uçub gəldi. İndi neçə quş var?`,
-      `A tree has ${birds.en} in it. Then ${b} more came. How many are there now?`,
+      `${birds.en} sat in a tree. Then ${b} more came. How many are there now?`,
       `На дереве ${birds.ru}. ${ruForm(b, 'Прилетела', 'Прилетели', 'Прилетели')} ещё ${counted(b, BIRD).ru}. Сколько птиц стало?`,
     ),
   ];
@@ -77,7 +77,7 @@ export const gaveAway = scaledKind('p-gave-away', [1, 3], (dice, top, level) => 
       has(who, total, thing),
       say(
         `O, dostuna ${taken} ${thing.az} verdi. Neçəsi qaldı?`,
-        `${who.en} gives ${taken} away. How many are left?`,
+        `${who.isGirl ? 'She' : 'He'} gives ${taken} away. How many are left?`,
         `${who.ru} ${ruDid(who, 'отдал')} другу ${counted(taken, thing).ru}. Сколько осталось?`,
       ),
     ),
@@ -369,7 +369,7 @@ export const evenOut = scaledKind('p-even-out', [5, 5], (dice, top) => {
 export const ages = kind('p-ages', [3, 5], (dice, level, grade) => {
   const [who] = children(dice);
   const [age, ago, ahead] = [
-    dice.int(5, grade === 1 ? 9 : 12),
+    dice.int(6, grade === 1 ? 9 : 12),
     dice.int(2, 4),
     dice.int(2, grade === 1 ? 5 : 15),
   ];
@@ -405,7 +405,7 @@ export const ages = kind('p-ages', [3, 5], (dice, level, grade) => {
       say(
         `${ago} il əvvəl ${who.azGenitive} ${then} yaşı var idi.`,
         `${ago} years ago ${who.en} turned ${then}.`,
-        `${counted(ago, YEAR).ru} назад ${who.ru} ${ruDid(who, 'отметил')} ${counted(then, YEAR).ru}.`,
+        `${who.ru} говорит: «${counted(ago, YEAR).ru} назад мне было ${counted(then, YEAR).ru}».`,
       ),
       later,
     ),

@@ -1,8 +1,8 @@
 import { formula, say, span, type Dice } from '../../../kit';
-import { fillTheBox, lines, scaledKind, sentences, whole } from '../drafting';
+import { fillTheBox, lines, scaledKind, sentences, whichFits, whole } from '../drafting';
 import { addends, upTo } from '../numbers';
-import { children, has, thingFor } from '../storyCast';
-import { digitsOf, minus, plus } from '../working';
+import { children, has, howManyHas, thingFor } from '../storyCast';
+import { BOTH_SIDES, digitsOf, minus, plus } from '../working';
 
 /** Four numbers in ascending order. Long ones share their digits, so each place must be read. */
 function fourAlike(dice: Dice, top: number): number[] | null {
@@ -127,14 +127,7 @@ export const numberInGap = scaledKind('p-number-in-gap', [2, 4], (dice, top, lev
   const chain = (middle: string | number) =>
     level === 4 ? `${high} > ${middle} > ${low}` : `${low} < ${middle} < ${high}`;
   return {
-    question: lines(
-      say(
-        'Boş xanaya bu ədədlərdən hansını yazmaq olar?',
-        'Which of these numbers fits in the box?',
-        'Какое из чисел можно вписать в окошко?',
-      ),
-      formula(chain('□')),
-    ),
+    question: whichFits(formula(chain('□'))),
     right,
     wrong: [low, high, low - 1, high + 1, low - room - 1, high + room + 1].filter(
       (value) => value >= 0,
@@ -199,10 +192,11 @@ export const betweenFriends = scaledKind('p-between-friends', [4, 5], (dice, top
       has(first, high, thing),
       has(second, low, thing),
       say(
-        `${third.azGenitive} payı birindən çox, o birindən azdır. Onda neçə ${thing.az} var?`,
-        `${third.en} has more than one of them but fewer than the other. How many is that?`,
-        `У ${third.ruGenitive} больше, чем у одного из них, но меньше, чем у другого. Сколько?`,
+        `${third.azGenitive} payı ${second.azGenitive} payından çox, ${first.azGenitive} payından azdır.`,
+        `${third.en} has more than ${second.en} but fewer than ${first.en}.`,
+        `У ${third.ruGenitive} больше, чем у ${second.ruGenitive}, но меньше, чем у ${first.ruGenitive}.`,
       ),
+      howManyHas(third, thing),
     ),
     ...whole(right, [low, high], { step: 1 }),
     explanation: sentences(
@@ -223,13 +217,6 @@ export const balanceSums = scaledKind('p-balance-sums', [5, 5], (dice, top, leve
   return {
     question: fillTheBox(`${a} + ${b} = ${dice.chance() ? `□ + ${known}` : `${known} + □`}`),
     ...whole(total - known, [total, total + known]),
-    explanation: sentences(
-      say(
-        'Hər iki tərəf bərabər olmalıdır:',
-        'Both sides must be equal:',
-        'Обе части должны быть равны:',
-      ),
-      `${plus(a, b)}; ${minus(total, known)}.`,
-    ),
+    explanation: sentences(BOTH_SIDES, `${plus(a, b)}; ${minus(total, known)}.`),
   };
 });

@@ -1,8 +1,8 @@
 import type { Localized } from '../../../../contract/curriculum';
-import { counted, formula, listed, noun, say, span, sum, type Dice } from '../../../kit';
+import { counted, formula, listed, ruDid, say, span, sum, type Dice } from '../../../kit';
 import { kind, lines, repeated, scaledKind, sentences, whole } from '../drafting';
 import { upTo } from '../numbers';
-import { children } from '../storyCast';
+import { BOOK, children } from '../storyCast';
 import { divided, minus, plus, times } from '../working';
 
 /** Three children with a number each, one to a line. */
@@ -100,7 +100,7 @@ export const scoreTable = scaledKind('p-score-table', [1, 5], (dice, top, level)
         : say(
             'Qalib ikinci yeri tutandan neçə xal çox toplayıb?',
             'By how many did the winner beat second place?',
-            'На сколько очков победитель опередил второго призёра?',
+            'На сколько очков победитель опередил того, кто занял второе место?',
           ),
     ),
     ...whole(most - behind, [most, most - least, most - runnerUp]),
@@ -110,8 +110,6 @@ export const scoreTable = scaledKind('p-score-table', [1, 5], (dice, top, level)
     ),
   };
 });
-
-const BOOK = noun('kitab', ['book', 'books'], ['книга', 'книги', 'книг']);
 
 export const pictograph = kind('p-pictograph', [1, 5], (dice, level, grade) => {
   const worth = grade === 1 ? (level < 4 ? 1 : 2) : dice.pick(grade === 2 ? [2, 5] : [3, 4, 5, 6]);
@@ -128,7 +126,7 @@ export const pictograph = kind('p-pictograph', [1, 5], (dice, level, grade) => {
       question: say(
         `${second.az} neçə kitab oxuyub?`,
         `How many books did ${second.en} read?`,
-        `Сколько книг у ${second.ruGenitive}?`,
+        `Сколько книг ${ruDid(second, 'прочитал')} ${second.ru}?`,
       ),
     },
     {
@@ -137,7 +135,7 @@ export const pictograph = kind('p-pictograph', [1, 5], (dice, level, grade) => {
       question: say(
         `${first.az} və ${second.az} birlikdə neçə kitab oxuyub?`,
         `How many did ${first.en} and ${second.en} read together?`,
-        `Сколько книг у ${first.ruGenitive} и ${second.ruGenitive} вместе?`,
+        `Сколько книг прочитали ${first.ru} и ${second.ru} вместе?`,
       ),
     },
     {
@@ -146,7 +144,7 @@ export const pictograph = kind('p-pictograph', [1, 5], (dice, level, grade) => {
       question: say(
         `${first.az} ${second.az} ilə müqayisədə neçə kitab çox oxuyub?`,
         `How many more did ${first.en} read than ${second.en}?`,
-        `На сколько у ${first.ruGenitive} больше книг, чем у ${second.ruGenitive}?`,
+        `На сколько больше книг ${ruDid(first, 'прочитал')} ${first.ru}, чем ${second.ru}?`,
       ),
     },
     {
@@ -206,7 +204,7 @@ export const diceRolls = kind('p-dice-rolls', [1, 4], (dice, level) => {
         );
   return {
     question: lines(
-      say('Zər atışlarının nəticələri:', 'Rolls of a dice:', 'Результаты бросков кубика:'),
+      say('Zər atışlarının nəticələri:', 'Dice rolls:', 'Результаты бросков кубика:'),
       rolls.join(', '),
       question,
     ),
@@ -282,7 +280,7 @@ export const lunchChoices = kind('p-lunch-choices', [3, 5], (dice, level) => {
     question: say(
       `Menyuda ${soups} növ şorba${also.az} və ${mains} növ isti yemək var. Hərəsindən birini seçməklə neçə fərqli nahar alınar?`,
       `A menu has ${soups} soups${also.en} and ${mains} main dishes. A lunch has one of each. How many different lunches are there?`,
-      `В меню супов — ${soups}${also.ru}, вторых блюд — ${mains}. На обед берут всего по одному. Сколько разных обедов можно составить?`,
+      `В меню супов — ${soups}${also.ru}, вторых блюд — ${mains}. На обед выбирают по одному из каждого списка. Сколько разных обедов можно составить?`,
     ),
     ...whole(total, [soups + mains + (drinks > 1 ? drinks : 0), soups * mains + drinks]),
     explanation: sentences(

@@ -2,7 +2,7 @@ import { formula, ruDid, say } from '../../../kit';
 import { calculate, lines, scaledKind, sentences, whole } from '../drafting';
 import { addends, factors, type Factors } from '../numbers';
 import { children } from '../storyCast';
-import { divided, DIVIDED, minus, plus, times, TIMES } from '../working';
+import { divided, DIVIDED, minus, plus, times, TIMES, WORK_BACKWARDS } from '../working';
 
 const BRACKETS_FIRST = say(
   'Əvvəlcə mötərizənin içini hesabla:',
@@ -265,11 +265,7 @@ export const thoughtNumber = scaledKind<Factors>(
     const [a, b, product] = factors(dice, size);
     const [who] = children(dice);
     const c = dice.int(1, a - 1);
-    const back = say(
-      'Sondan başla və əks əməlləri et:',
-      'Start at the end and undo each step:',
-      'Иди с конца и выполняй обратные действия:',
-    );
+
     const ask = say(
       'O, hansı ədədi tutmuşdu?',
       'What was the number?',
@@ -287,7 +283,7 @@ export const thoughtNumber = scaledKind<Factors>(
           ask,
         ),
         ...whole(a, [product, (product - 2 * c) / b]),
-        explanation: sentences(back, `${plus(product - c, c)}; ${divided(product, b)}.`),
+        explanation: sentences(WORK_BACKWARDS, `${plus(product - c, c)}; ${divided(product, b)}.`),
       };
     }
     const d = dice.int(1, Math.min(30, product - 1));
@@ -301,7 +297,10 @@ export const thoughtNumber = scaledKind<Factors>(
         ask,
       ),
       ...whole(product - d, [product, product + d, (a - c) * b - d]),
-      explanation: sentences(back, `${plus(a - c, c)}; ${times(a, b)}; ${minus(product, d)}.`),
+      explanation: sentences(
+        WORK_BACKWARDS,
+        `${plus(a - c, c)}; ${times(a, b)}; ${minus(product, d)}.`,
+      ),
     };
   },
 );

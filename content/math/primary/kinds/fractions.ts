@@ -1,5 +1,14 @@
 import { formula, over, ruDid, say, span, tidy, UNITS, type Dice } from '../../../kit';
-import { atLevel, calculate, fillTheBox, kind, lines, sentences, whole } from '../drafting';
+import {
+  atLevel,
+  calculate,
+  fillTheBox,
+  kind,
+  lines,
+  sentences,
+  whichFits,
+  whole,
+} from '../drafting';
 import { children } from '../storyCast';
 import { divided, minus, plus, times } from '../working';
 
@@ -327,7 +336,7 @@ export const decimalSum = kind('p-decimal-sum', [2, 5], (dice, level) => {
     dice.int(11, 89) / 10,
     level < 4 ? dice.int(1, 49) / 10 : dice.int(11, 299) / 100,
   ];
-  if (Number.isInteger(a) || Number.isInteger(b)) return null;
+  if (Number.isInteger(a) || Number.isInteger(tidy(level < 4 ? b : 10 * b))) return null;
   const total = tidy(a + b);
   const isSum = level % 2 === 0;
   const right = isSum ? total : a;
@@ -364,14 +373,7 @@ export const decimalBetween = kind('p-decimal-between', [4, 5], (dice, level) =>
   const chain = (middle: string | number) =>
     formula(level === 4 ? `${low} < ${middle} < ${high}` : `${high} > ${middle} > ${low}`);
   return {
-    question: lines(
-      say(
-        'Boş xanaya bu ədədlərdən hansını yazmaq olar?',
-        'Which of these numbers fits in the box?',
-        'Какое из чисел можно вписать в окошко?',
-      ),
-      chain('□'),
-    ),
+    question: whichFits(chain('□')),
     right,
     wrong: positive([
       low - hundredths,

@@ -48,7 +48,7 @@ const conversion = (id: string, pairs: UnitPair[]) =>
   kind(id, [1, 4], (dice, level, grade) => {
     const units = pairFor(dice, pairs, grade);
     const { big, small, ratio } = units;
-    const bigs = dice.int(1, ratio === 60 && grade < 4 ? grade : 9);
+    const bigs = dice.int(level < 3 ? 2 : 1, ratio === 60 && grade < 4 ? grade : 9);
     const smalls = level < 3 ? 0 : dice.int(1, level === 4 ? Math.min(ratio - 1, 99) : ratio - 1);
     const amount = bigs * ratio + smalls;
     const express = (given: Localized, unit: Localized) =>
@@ -79,7 +79,7 @@ const conversion = (id: string, pairs: UnitPair[]) =>
       ),
       explanation: sentences(
         ended(rule(units)),
-        ended(sentences(measured(bigs, big), '=', measured(bigs * ratio, small))),
+        bigs > 1 ? ended(sentences(measured(bigs, big), '=', measured(bigs * ratio, small))) : '',
         smalls ? `${plus(bigs * ratio, smalls)}.` : '',
       ),
     };
@@ -361,12 +361,12 @@ export const twoRiders = kind('p-two-riders', [4, 5], (dice, level) => {
   const gap = closing * hours;
   const way = isMeeting
     ? say(
-        'bir-birinə doğru gedirlər. Nə vaxta görüşərlər?',
+        'bir-birinə doğru gedirlər. Neçə saatdan sonra görüşərlər?',
         'towards each other. How long until they meet?',
         'навстречу друг другу. Через какое время они встретятся?',
       )
     : say(
-        'eyni istiqamətdə gedirlər, sürətli olan arxadadır. O, nə vaxta çatar?',
+        'eyni istiqamətdə gedirlər, sürətli olan arxadadır. O, neçə saatdan sonra o birinə çatar?',
         'the same way, the faster one behind. How long until they are level?',
         'в одну сторону, быстрый — позади. Через какое время он догонит другого?',
       );

@@ -243,9 +243,9 @@ export const freeSeats = scaledKind<Factors>('p-free-seats', [4, 4], (dice, size
   const [someRows, seats] = [counted(rows, ROW), counted(each, SEAT)];
   return {
     question: say(
-      `Kukla teatrında ${someRows.az}, hər cərgədə ${seats.az} var. ${taken} yer tutulub. Neçə yer boşdur?`,
-      `A puppet theatre has ${someRows.en} of ${seats.en}, and ${taken} are taken. How many are free?`,
-      `В кукольном театре ${someRows.ru}, в каждом ${seats.ru}. Зрители заняли ${counted(taken, SEAT).ru}. Сколько мест свободно?`,
+      `Teatrda ${someRows.az}, hər cərgədə ${seats.az} var. ${taken} yer tutulub. Neçə yer boşdur?`,
+      `A theatre has ${someRows.en} of ${seats.en}, and ${taken} are taken. How many are free?`,
+      `В театре ${someRows.ru}, в каждом ${seats.ru}. Зрители заняли ${counted(taken, SEAT).ru}. Сколько мест свободно?`,
     ),
     ...whole(total - taken, [total, total - taken - each]),
     explanation: sentences(

@@ -2,6 +2,7 @@ import { formula, say, span } from '../../../kit';
 import { calculate, fillTheBox, kind, lines, scaledKind, sentences, whole } from '../drafting';
 import { factors, type Factors } from '../numbers';
 import {
+  BOTH_SIDES,
   divided,
   DIVIDED,
   explainProduct,
@@ -152,14 +153,7 @@ export const equalProducts = scaledKind<Factors>('p-equal-products', [5, 5], (di
       `${a} ${TIMES} ${b} = ${dice.chance() ? `□ ${TIMES} ${known}` : `${known} ${TIMES} □`}`,
     ),
     ...whole(product / known, [product, a + b - known]),
-    explanation: sentences(
-      say(
-        'Hər iki tərəf bərabər olmalıdır:',
-        'Both sides must be equal:',
-        'Обе части должны быть равны:',
-      ),
-      `${times(a, b)}; ${divided(product, known)}.`,
-    ),
+    explanation: sentences(BOTH_SIDES, `${times(a, b)}; ${divided(product, known)}.`),
   };
 });
 
@@ -193,7 +187,7 @@ export const roundFactors = kind('p-round-factors', [1, 3], (dice, level, grade)
     ...whole(product, [product / 10, product * 10], { step: a * first * second }),
     explanation: sentences(
       say(
-        'Sıfırlarsız vur, sonra sıfırları sona yaz:',
+        'Sıfırları nəzərə almadan vur, sonra onları sona yaz:',
         'Multiply without the zeros, then put them back:',
         'Умножь без нулей, а потом припиши их:',
       ),

@@ -1,4 +1,4 @@
-import { azOrdinal, enOrdinal, formula, say, span } from '../../../kit';
+import { azOrdinal, enOrdinal, formula, listed, say, span } from '../../../kit';
 import { atLevel, kind, lines, scaledKind, sentences, SHAPES, whole } from '../drafting';
 import { addends } from '../numbers';
 import { divided, minus, plus, times } from '../working';
@@ -119,12 +119,17 @@ export const numberMachine = kind('p-number-machine', [2, 5], (dice, level, grad
   if (inputs.some((value) => run(value) < 1)) return null;
   const isBackwards = level === 5 && !multiplies;
   const pairs = shown.sort((a, b) => a - b).map((value) => `${value} → ${run(value)}`);
-  const rule = formula(
-    `${multiplies ? `\\times ${factor}` : ''} ${shift > 0 ? `+ ${shift}` : shift < 0 ? `- ${-shift}` : ''}`.trim(),
-  );
+  const size = Math.abs(shift);
+  const rule = listed([
+    ...(multiplies
+      ? [say(`${factor} ədədinə vur`, `multiply by ${factor}`, `умножить на ${factor}`)]
+      : []),
+    ...(shift > 0 ? [say(`${size} əlavə et`, `add ${size}`, `прибавить ${size}`)] : []),
+    ...(shift < 0 ? [say(`${size} çıx`, `take away ${size}`, `вычесть ${size}`)] : []),
+  ]);
   const steps = [
     multiplies && times(input, factor),
-    shift !== 0 && (shift > 0 ? plus : minus)(input * factor, Math.abs(shift)),
+    shift !== 0 && (shift > 0 ? plus : minus)(input * factor, size),
   ];
   return {
     question: lines(
@@ -140,8 +145,8 @@ export const numberMachine = kind('p-number-machine', [2, 5], (dice, level, grad
       ? whole(input, [run(run(input))])
       : whole(run(input), [input * factor - shift, input + factor])),
     explanation: sentences(
-      say('Qayda:', 'The rule is', 'Правило:'),
-      `${rule}. ${steps.filter(Boolean).join('; ')}.`,
+      say(`Qayda: ${rule.az}.`, `The rule is to ${rule.en}.`, `Правило: ${rule.ru}.`),
+      `${steps.filter(Boolean).join('; ')}.`,
     ),
   };
 });

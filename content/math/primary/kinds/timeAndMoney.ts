@@ -1,3 +1,4 @@
+import { inEachLanguage, type Language } from '../../../../contract/curriculum';
 import {
   counted,
   listed,
@@ -35,6 +36,7 @@ export const clockHands = kind('p-clock-hands', [1, 3], (dice, level, grade) => 
       )
     : say(`${hour} ədədini göstərir`, `points to ${hour}`, `указывает на ${hour}`);
   const right = 60 * hour + minutes;
+  const byFives = grade > 1 && minutes > 0 ? times(5, mark) : minutes;
   // The hands swapped, the mark read as minutes, and the wrong hour.
   const slips = [
     60 * mark + 5 * hour,
@@ -53,25 +55,28 @@ export const clockHands = kind('p-clock-hands', [1, 3], (dice, level, grade) => 
     right: clock(right),
     wrong: slips.filter((slip) => slip >= 60).map(clock),
     explanation: say(
-      `Qısa əqrəb saatı göstərir: ${hour}. Uzun əqrəb dəqiqəni göstərir: ${minutes}.`,
-      `The short hand gives the hour: ${hour}. The long hand gives the minutes: ${minutes}.`,
-      `Короткая стрелка показывает часы: ${hour}. Длинная — минуты: ${minutes}.`,
+      `Qısa əqrəb saatı göstərir: ${hour}. Uzun əqrəb dəqiqəni göstərir: ${byFives}.`,
+      `The short hand gives the hour: ${hour}. The long hand gives the minutes: ${byFives}.`,
+      `Короткая стрелка показывает часы: ${hour}. Длинная — минуты: ${byFives}.`,
     ),
   };
 });
+
+const HOUR = noun('saat', ['hour', 'hours'], ['час', 'часа', 'часов']);
 
 export const wholeHours = kind('p-whole-hours', [1, 5], (dice, level) => {
   const hours = dice.int(level === 1 ? 1 : 2, 5);
   const start = dice.int(7, level < 3 ? 14 : 15);
   const end = start + hours;
   const [from, to] = [clock(60 * start), clock(60 * end)];
+  const period = counted(hours, HOUR);
   const shifts = [60, -60, 120, -120, 180, -180];
   if (level <= 2) {
     return {
       question: say(
         `İndi saat ${from}. ${hours} saatdan sonra saat neçə olacaq?`,
-        `It is ${from} now. What time will it be in ${hours} h?`,
-        `Сейчас ${from}. Который час будет через ${hours} ч?`,
+        `It is ${from} now. What time will it be in ${period.en}?`,
+        `Сейчас ${from}. Который час будет через ${period.ru}?`,
       ),
       ...clockOptions(60 * end, shifts),
       explanation: sentences(
@@ -87,7 +92,7 @@ export const wholeHours = kind('p-whole-hours', [1, 5], (dice, level) => {
         `An outing began at ${from} and ended at ${to}. How long did it last?`,
         `Прогулка началась в ${from}, а закончилась в ${to}. Сколько она длилась?`,
       ),
-      ...whole(hours, [hours + 1], { unit: UNITS.hour }),
+      ...whole(hours, [hours + 1], { unit: HOUR }),
       explanation: sentences(
         say(
           'Son saatdan başlanğıc saatı çıx:',
@@ -102,8 +107,8 @@ export const wholeHours = kind('p-whole-hours', [1, 5], (dice, level) => {
   return {
     question: say(
       `${hours} saatdan sonra saat ${to} olacaq. ${ago} saat əvvəl saat neçə idi?`,
-      `In ${hours} h it will be ${to}. What time was it ${ago} h ago?`,
-      `Через ${hours} ч будет ${to}. Который час был ${ago} ч назад?`,
+      `In ${period.en} it will be ${to}. What time was it ${counted(ago, HOUR).en} ago?`,
+      `Через ${period.ru} будет ${to}. Который час был ${counted(ago, HOUR).ru} назад?`,
     ),
     ...clockOptions(60 * (start - ago), [60 * ago, ...shifts]),
     explanation: sentences(
@@ -208,8 +213,7 @@ export const dayOfWeek = kind('p-day-of-week', [1, 5], (dice, level, grade) => {
           `Какой день недели был ${period.ru} назад?`,
         );
   const path = span(0, days % 7).map((step) => weekday(today + sign * step));
-  const chain = (language: 'az' | 'en' | 'ru') =>
-    `${path.map((day) => day[language]).join(' → ')}.`;
+  const chain = (language: Language) => `${path.map((day) => day[language]).join(' → ')}.`;
   return {
     question: sentences(told, asked),
     right: weekday(right),
@@ -222,7 +226,7 @@ export const dayOfWeek = kind('p-day-of-week', [1, 5], (dice, level, grade) => {
             `Дни повторяются через 7. После полных недель остаётся ${counted(days % 7, DAY).ru}:`,
           )
         : say('Bu gündən başlayaraq say:', 'Count from today:', 'Считай от сегодняшнего дня:'),
-      say(chain('az'), chain('en'), chain('ru')),
+      inEachLanguage(chain),
     ),
   };
 });
@@ -234,11 +238,11 @@ export const countCoins = kind('p-count-coins', [1, 4], (dice, level, grade) => 
     .sort((a, b) => b - a);
   const total = sum(coins);
   if (total > (grade === 1 ? 20 : 99)) return null;
-  const shown = listed(coins);
+  const shown = listed(coins.map((coin) => counted(coin, QEPIK)));
   const told = say(
-    `Cibdə ${shown.az} qəpiklik sikkələr var.`,
-    `A pocket holds coins of ${shown.en} qapiks.`,
-    `В кармане монеты по ${shown.ru} гяп.`,
+    `Cibdə bu sikkələr var: ${shown.az}.`,
+    `A pocket holds these coins: ${shown.en}.`,
+    `В кармане такие монеты: ${shown.ru}.`,
   );
   if (level < 4) {
     return {

@@ -15,6 +15,7 @@ const UNIT_SIZES: Record<string, number> = {
   s: 1,
   min: 60,
   h: 3600,
+  hour: 3600,
 };
 
 /** Each measure in the text, in the smallest unit of its sort. */
@@ -40,7 +41,7 @@ const timeline: Solver = (question) => (option) => {
     : [...given, ...chosen];
   return (
     60 * (end - start) ===
-    sizeOf({ text: captured(`${question.text} ${option.text}`, /\b(?<!:)(\d+ (?:h|min))\b/) })
+    sizeOf({ text: captured(`${question.text} ${option.text}`, /\b(?<!:)(\d+ (?:hour|min))/) })
   );
 };
 

@@ -1,5 +1,6 @@
 import * as sums from '../kinds/addingAndSubtracting';
 import * as stories from '../kinds/additionStories';
+import * as angles from '../kinds/angles';
 import * as comparing from '../kinds/comparing';
 import * as counting from '../kinds/counting';
 import * as data from '../kinds/dataAndChance';
@@ -213,7 +214,7 @@ export const GRADE_4_TOPICS = [
     3,
     'angles-solids',
     ['Bucaqlar və fəza fiqurları', 'Angles and solids', 'Углы и объёмные фигуры'],
-    [geometry.angleType, geometry.splitAngle, geometry.cubeBlock],
+    [angles.angleType, angles.splitAngle, geometry.cubeBlock],
   ),
   topic(
     4,
