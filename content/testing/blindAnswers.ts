@@ -12,12 +12,12 @@ export const fingerprintOf = (row: QuestionFileRow): string =>
   createHash('sha256')
     .update([row.question_en, ...sortedOptions(row)].join('\n'))
     .digest('hex')
-    .slice(0, 10);
+    .slice(0, 7);
 
 export const blindAnswersFile = (subject: string): string =>
   resolve('content', subject, 'blind-answers.tsv');
 
-/** Model-labelled answers given without the key: a fingerprint, and a place from 1 to 4. */
+/** Model-labelled answers given without the key: a fingerprint, and a place from 1 to 4, or 0 if unsure. */
 export function readBlindAnswers(subject: string): Map<string, string> {
   const file = blindAnswersFile(subject);
   const lines = existsSync(file) ? readFileSync(file, 'utf8').trim().split(/\r?\n/) : [];

@@ -1,0 +1,23 @@
+import { buildServer } from '../handlers/server';
+import { DEFAULT_RATE_LIMITS } from '../middleware/rateLimits';
+import { testVerifier } from '../services/purchaseVerifier';
+import { readSettings } from '../settings';
+import { serveUntilStopped } from './listen';
+import { ensureStarterBank, withContext } from './operatorContext';
+
+export function serve({ testBilling }: { testBilling?: boolean }): Promise<void> {
+  const settings = readSettings();
+  const onReady = (url: string) => {
+    console.log(`Olympiad Practice is ready at ${url}`);
+    console.log(`Data: ${settings.databaseUrl ? 'PostgreSQL' : settings.dataDir}`);
+    if (testBilling) console.log('Test billing is on: any parent can get access without paying.');
+  };
+  return withContext(
+    async (context) => {
+      await ensureStarterBank(context);
+      const app = await buildServer(context, { ...settings, rateLimits: DEFAULT_RATE_LIMITS });
+      await serveUntilStopped(app, context, { ...settings, onReady });
+    },
+    { verifier: testBilling ? testVerifier : null },
+  );
+}

@@ -1,0 +1,47 @@
+import { existsSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { constants } from 'node:zlib';
+import compress from '@fastify/compress';
+import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import { replyWithError } from '../middleware/errorReplies';
+import { BODY_LIMIT_BYTES } from '../middleware/jsonBodies';
+import type { RateLimits } from '../middleware/rateLimits';
+import type { Context } from '../services/context';
+import { Refusal } from '../services/refusal';
+import { mountApi } from './api';
+import { describeRoutes } from './openApi';
+import { serveWebApp } from './webApp';
+
+export interface ServerChoices {
+  rateLimits: RateLimits | null;
+  /** Only these may say, in X-Forwarded-For, whose request they pass on. */
+  trustedProxies?: string[];
+  webDir?: string;
+  logger?: FastifyServerOptions['logger'];
+}
+
+export async function buildServer(
+  context: Context,
+  { rateLimits, trustedProxies = [], webDir, logger = { level: 'warn' } }: ServerChoices,
+): Promise<FastifyInstance> {
+  const app = Fastify({
+    logger,
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: 30_000,
+    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    frameworkErrors: replyWithError,
+  });
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler(() => {
+    throw new Refusal('not_found');
+  });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: constants.Z_BEST_SPEED },
+    globalDecompression: false,
+  });
+  await describeRoutes(app);
+  await app.register((api) => mountApi(api, context, rateLimits));
+  if (webDir && existsSync(webDir)) await app.register((web) => serveWebApp(web, resolve(webDir)));
+  return app;
+}

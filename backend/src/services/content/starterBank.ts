@@ -1,0 +1,35 @@
+import { createReadStream } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import { createInterface } from 'node:readline';
+import { createGunzip } from 'node:zlib';
+import { theRow, type Database } from '../../db/database';
+import { bankState } from '../../db/schema';
+import type { NumberedRow } from '../../rules/questionFile/rowReader';
+import { loadQuestions } from './loadQuestions';
+
+export interface StarterBankFiles {
+  /** Gzipped, with one row of the question file on each line, as JSON. */
+  rows: string;
+  version: string;
+}
+
+async function* rowsIn(file: string): AsyncGenerator<NumberedRow> {
+  let row = 0;
+  for await (const line of createInterface({
+    input: createReadStream(file).compose(createGunzip()),
+  })) {
+    yield { row: (row += 1), cells: JSON.parse(line) as NumberedRow['cells'] };
+  }
+}
+
+/** Does nothing where the database already has this version of the bank. */
+export async function loadStarterBank(
+  database: Database,
+  files: StarterBankFiles,
+  onStart?: () => void,
+) {
+  const starterVersion = (await readFile(files.version, 'utf8')).trim();
+  if (theRow(await database.orm.select().from(bankState)).starterVersion === starterVersion) return;
+  onStart?.();
+  await loadQuestions(database, rowsIn(files.rows), { starterVersion });
+}
