@@ -16,7 +16,7 @@ const SLIPS: [RegExp, string][] = [
   ],
 ];
 const FORMULA_SLIPS = /[+-] ?[+-] ?\d|(?<![\\a-zA-Z])(?:frac|sqrt|cdot|times)/;
-const AZ_SUFFIXED_NUMBER = /[\d$]-(?!c[iıuü])[a-zəıöüğşç]/;
+const AZ_SUFFIXED_NUMBER = /(?:\d|[^\s(]\$)-(?!c[iıuü])[a-zəıöüğşç]/;
 const CYRILLIC = /[а-яё]/i;
 
 function textFaults(text: string, language: Language): string[] {
