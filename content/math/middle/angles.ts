@@ -3,12 +3,7 @@ import { amount } from './answers';
 import { kind, math, nth, worked } from './drafting';
 
 /** An angle between lines or inside a convex figure, so less than a straight one. */
-export const degrees = (right: number, mistakes: number[]) =>
-  amount(
-    right,
-    mistakes.filter((angle) => angle < 180),
-    '°',
-  );
+export const degrees = (right: number, mistakes: number[]) => amount(right, mistakes, '°', 180);
 
 export const angleParts = kind('angle-parts', [1, 4], (dice, level) => {
   const [a, b] = [2 * dice.int(8, 40), 2 * dice.int(6, 40)];
@@ -71,7 +66,7 @@ export const adjacentAngles = kind('adjacent-angles', [1, 5], (dice, level) => {
   const small = dice.int(12, 84);
   const large = 180 - small;
   const rule = [
-    'Qonşu bucaqların cəmi 180° olur',
+    'Qonşu bucaqların cəmi 180 dərəcədir',
     'Angles on a straight line add up to 180°',
     'Сумма смежных углов равна 180°',
   ] as const;
@@ -106,13 +101,13 @@ export const adjacentAngles = kind('adjacent-angles', [1, 5], (dice, level) => {
   const fourth = dice.pick([small, large]);
   return {
     question: say(
-      `İki düz xəttin kəsişməsindən alınan dörd bucaqdan üçünün cəmi ${360 - fourth}° olur. Dördüncü bucağa qonşu olan bucağı tap.`,
+      `İki düz xəttin kəsişməsindən alınan dörd bucaqdan üçünün cəmi ${360 - fourth} dərəcədir. Dördüncü bucağa qonşu olan bucağı tap.`,
       `Two lines cross, and three of the four angles add up to ${360 - fourth}°. Find an angle next to the fourth one.`,
       `Сумма трёх из четырёх углов при пересечении двух прямых равна ${360 - fourth}°. Найди угол, смежный с четвёртым.`,
     ),
     ...degrees(180 - fourth, [fourth, (360 - fourth) / 3, (360 - fourth) / 2]),
     explanation: worked(
-      'Dörd bucağın cəmi 360°, qonşu bucaqların cəmi isə 180° olur',
+      'Dörd bucağın cəmi 360°, qonşu bucaqların cəmi isə 180 dərəcədir',
       'All four angles make 360°, and two neighbours make 180°',
       'Сумма всех четырёх углов равна 360°, а смежных — 180°',
       math`360° - ${360 - fourth}° = ${fourth}°`,

@@ -34,7 +34,9 @@ function wrongNumbers(exact: number, mistakes: number[], fits: (value: number) =
   const wrong = [...new Set(mistakes.filter(Number.isFinite).map(tidy))]
     .filter((value) => value !== right && fits(value) && decimalPlaces(value) <= mostPlaces)
     .slice(0, MOST_MISTAKES);
-  for (const steps of [1, -1, 2, -2, 3, -3]) {
+  // In a long number, the usual slip is a lost carry.
+  const isLong = Math.abs(right) >= 30 * slipSize(right);
+  for (const steps of isLong ? [10, -10, 2, -2, 12, -12] : [1, -1, 2, -2, 3, -3]) {
     const slip = tidy(right + steps * slipSize(right));
     const onThatSide = wrong.filter((value) => (value - right) * steps > 0).length;
     if (onThatSide < WANTED_ON_EACH_SIDE && fits(slip) && !wrong.includes(slip)) wrong.push(slip);
@@ -42,11 +44,15 @@ function wrongNumbers(exact: number, mistakes: number[], fits: (value: number) =
   return wrong;
 }
 
-/** An answer that can only be positive: a count, a length, a price. */
-export const amount = (right: number, mistakes: number[], unit?: Unit): Answer => ({
-  right: withUnit(right, unit),
-  wrong: wrongNumbers(right, mistakes, (value) => value > 0).map((value) => withUnit(value, unit)),
-});
+/** An answer that can only be positive: a count, a length, a price, a part in per cent. */
+export function amount(right: number, mistakes: number[], unit?: Unit, below = Infinity): Answer {
+  const limit = unit === '%' ? 100 : below;
+  return among(
+    right,
+    wrongNumbers(right, mistakes, (value) => value > 0 && value < limit),
+    unit,
+  );
+}
 
 export const signedAmount = (right: number, mistakes: number[]): Answer => ({
   right: tidy(right),

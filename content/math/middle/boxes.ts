@@ -55,7 +55,7 @@ export const rectangle = kind('rectangle', [1, 5], (dice, level) => {
     ),
     ...amount(area, [(a + b) * b, 2 * area, b * b, a * (b - 1)], UNITS.cm2),
     explanation: worked(
-      `Uzunluqla enin cəmi perimetrin yarısıdır: ${a + b} sm. Deməli, tərəflər ${a} sm və ${b} sm olur`,
+      `Uzunluqla enin cəmi perimetrin yarısıdır: ${a + b} sm. Deməli, tərəflər ${a} sm və ${b} santimetrdir`,
       `Length and width make half the perimeter, ${a + b} cm. So the sides are ${a} cm and ${b} cm`,
       `Длина и ширина вместе дают половину периметра, ${a + b} см. Значит, стороны равны ${a} см и ${b} см`,
       math`${a} \times ${b} = ${area}`,
@@ -97,7 +97,7 @@ export const cuboid = kind('cuboid', [1, 5], (dice, level) => {
         : say('Tam səthinin sahəsini', 'surface area', 'площадь поверхности');
     return {
       question: say(
-        `Kuboidin həcmi ${volume} sm³, uzunluğu ${a} sm, eni ${b} sm olur. ${asked.az} tap.`,
+        `Kuboidin həcmi ${volume} sm³, uzunluğu ${a} sm, eni ${b} santimetrdir. ${asked.az} tap.`,
         `A cuboid has volume ${volume} cm³, length ${a} cm and width ${b} cm. Find its ${asked.en}.`,
         `Объём прямоугольного параллелепипеда ${volume} см³, длина ${a} см, ширина ${b} см. Найди его ${asked.ru}.`,
       ),

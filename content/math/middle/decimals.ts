@@ -1,6 +1,16 @@
-import { MANAT, over, say, tidy } from '../../kit';
+import { counted, MANAT, over, say, tidy } from '../../kit';
 import { among, amount, decimalPlaces } from './answers';
-import { calculate, differentRolls, kind, math, nth, part, series, worked } from './drafting';
+import {
+  calculate,
+  differentRolls,
+  kind,
+  math,
+  nth,
+  part,
+  series,
+  whichIsExtreme,
+  worked,
+} from './drafting';
 import { properFraction } from './fractions';
 
 export const addDecimals = kind('add-decimals', [1, 3], (dice, level) => {
@@ -96,11 +106,7 @@ export const compareDecimals = kind('compare-decimals', [1, 2], (dice, level) =>
   const wantsGreatest = dice.chance();
   const [right, list] = [wantsGreatest ? Math.max(...values) : Math.min(...values), series(values)];
   return {
-    question: say(
-      `Bu ədədlərdən hansı ən ${wantsGreatest ? 'böyükdür' : 'kiçikdir'}: ${list.az}?`,
-      `Which of these numbers is the ${wantsGreatest ? 'greatest' : 'smallest'}: ${list.en}?`,
-      `Какое из чисел ${wantsGreatest ? 'наибольшее' : 'наименьшее'}: ${list.ru}?`,
-    ),
+    question: whichIsExtreme(wantsGreatest, list),
     ...among(right, values),
     explanation: worked(
       'Sıfırlar artıraraq rəqəmlərin sayını bərabərləşdir',
@@ -163,7 +169,7 @@ export const marketPrice = kind('market-price', [3, 5], (dice, level) => {
       question: say(
         `Ərikin kiloqramı ${price} manatdır. ${kilos} kq ərik neçəyədir?`,
         `Apricots cost ${price} manats a kilogram. What do ${kilos} kg cost?`,
-        `Цена килограмма абрикосов в манатах равна ${price}. Сколько стоят ${kilos} кг?`,
+        `Килограмм абрикосов стоит ${counted(price, MANAT).ru}. Сколько стоят ${kilos} кг?`,
       ),
       ...amount(
         cost,

@@ -55,3 +55,10 @@ export const series = (values: readonly number[]): Localized =>
   inEachLanguage((language) => values.map(tidy).join(language === 'en' ? ', ' : '; '));
 
 export const point = (x: number, y: number): string => part`(${x}\sep ${y})`;
+
+export const whichIsExtreme = (wantsGreatest: boolean, list: Localized): Localized =>
+  say(
+    `Bu ədədlərdən hansı ən ${wantsGreatest ? 'böyükdür' : 'kiçikdir'}: ${list.az}?`,
+    `Which of these numbers is the ${wantsGreatest ? 'greatest' : 'smallest'}: ${list.en}?`,
+    `Какое из чисел ${wantsGreatest ? 'наибольшее' : 'наименьшее'}: ${list.ru}?`,
+  );

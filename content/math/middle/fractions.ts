@@ -3,6 +3,7 @@ import {
   formula,
   gcd,
   lcm,
+  localize,
   over,
   reduced,
   ruDid,
@@ -12,7 +13,17 @@ import {
   type Dice,
 } from '../../kit';
 import { amount, formulas, fraction, mixed, share, tidied, type Ratio } from './answers';
-import { calculate, kind, math, nth, part, solveEquation, worked } from './drafting';
+import {
+  calculate,
+  differentRolls,
+  kind,
+  math,
+  nth,
+  part,
+  solveEquation,
+  whichIsExtreme,
+  worked,
+} from './drafting';
 
 /** A proper fraction in lowest terms. */
 export function properFraction(dice: Dice, lowest: number, highest: number): Ratio {
@@ -69,7 +80,7 @@ export const simplifyFraction = kind('simplify-fraction', [1, 3], (dice, level) 
       ],
     ),
     explanation: worked(
-      `Surətin və məxrəcin ən böyük ortaq böləni ${common} olur`,
+      `Həm surət, həm də məxrəc ${common} ədədinə bölünür`,
       `The top and the bottom both divide by ${common}`,
       `Числитель и знаменатель делятся на ${common}`,
       math`\frac{${a * common} \div ${common}}{${b * common} \div ${common}} = ${over(a, b)}`,
@@ -80,20 +91,13 @@ export const simplifyFraction = kind('simplify-fraction', [1, 3], (dice, level) 
 export const compareFractions = kind('compare-fractions', [3, 5], (dice, level) => {
   const common = dice.pick(level === 3 ? [12, 18, 20] : level === 4 ? [24, 30, 36] : [48, 60, 72]);
   const low = dice.int(2, common - 9);
-  const [a = 0, b = 0, c = 0, d = 0] = dice
-    .sample([0, 1, 2, 3, 4, 5, 6, 7, 8], 4)
-    .map((step) => low + step);
-  const tops = [a, b, c, d];
+  const tops = differentRolls(dice, low, low + 8);
   const wantsGreatest = dice.chance();
   const top = wantsGreatest ? Math.max(...tops) : Math.min(...tops);
   if (new Set(tops.map((n) => gcd(n, common))).size < 3) return null;
   const shown = tops.map((n) => formula(reduced(n, common))).join(', ');
   return {
-    question: say(
-      `Bu kəsrlərdən hansı ən ${wantsGreatest ? 'böyükdür' : 'kiçikdir'}: ${shown}?`,
-      `Which of these fractions is the ${wantsGreatest ? 'greatest' : 'smallest'}: ${shown}?`,
-      `Какая из дробей ${wantsGreatest ? 'наибольшая' : 'наименьшая'}: ${shown}?`,
-    ),
+    question: whichIsExtreme(wantsGreatest, localize(shown)),
     ...formulas(
       reduced(top, common),
       tops.map((n) => reduced(n, common)),
@@ -102,7 +106,7 @@ export const compareFractions = kind('compare-fractions', [3, 5], (dice, level) 
       'Ortaq məxrəcə gətir və surətləri müqayisə et',
       'Use a common denominator and compare the numerators',
       'Приведи к общему знаменателю и сравни числители',
-      ...tops.map((n) => formula(tidied(n, common))),
+      ...tops.map((n) => formula([...new Set([reduced(n, common), over(n, common)])].join(' = '))),
     ),
   };
 });

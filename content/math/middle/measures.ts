@@ -98,11 +98,11 @@ export const timetable = kind('timetable', [1, 5], (dice, level) => {
     right: clock(right),
     wrong: dice.shuffle(slips).map((slip) => clock(right + way * slip)),
     explanation: worked(
-      'Fasilələr oyunlardan bir ədəd azdır. Turnirin dəqiqələrlə müddəti və axtarılan vaxt',
-      'There is one break fewer than games. The minutes in all, and the time asked for',
-      'Перерывов на один меньше, чем игр. Всего минут и искомое время',
+      'Fasilələrin sayı oyunların sayından bir vahid azdır. Turnirin neçə dəqiqə çəkdiyini tap',
+      'There is one break fewer than games. Find how many minutes it all takes',
+      'Перерывов на один меньше, чем игр. Найди, сколько минут длится турнир',
       math`${games} \times ${length} + ${games - 1} \times ${pause} = ${total}`,
-      clock(right),
+      `${clock(start)} → ${clock(start + total)}`,
     ),
   };
 });
@@ -119,7 +119,7 @@ export const ribbon = kind('ribbon', [2, 4], (dice, level) => {
   return {
     question: say(
       `Uzunluğu ${metres} m olan lentdən hər biri ${piece} sm olan ${how.az} parça kəsdilər. Nə qədər lent qaldı?`,
-      `Pieces of ${piece} cm are cut from a ribbon ${metres} m long. How much is left after cutting ${how.en}?`,
+      `Pieces of ${piece} cm are cut from a ribbon ${metres} m long. How much ribbon is left once ${how.en} have been cut?`,
       `От ленты длиной ${metres} м отрезали ${how.ru} по ${piece} см. Сколько ленты осталось?`,
     ),
     ...amount(

@@ -12,7 +12,7 @@ const numberOf = (digits: readonly number[]) => Number(digits.join(''));
 
 export const digitValue = kind('digit-value', [1, 2], (dice, level) => {
   const digits = dice.sample(span(1, 9), 4 + level);
-  const power = dice.int(0, digits.length - 1);
+  const power = dice.int(1, digits.length - 1);
   const [n, digit] = [numberOf(digits), nth(digits, digits.length - 1 - power)];
   const values = digits.map((_, place) => digit * 10 ** place);
   return {
@@ -189,7 +189,7 @@ export const pageNumbers = kind('page-numbers', [2, 5], (dice, level) => {
   if (level === 4) {
     return {
       question: say(
-        `Jurnalın səhifələri birdən başlayaraq nömrələnib, son səhifənin nömrəsi ${pages} olub. Bunun üçün cəmi neçə rəqəm yazılıb?`,
+        `Jurnalın səhifələri ilk səhifədən başlayaraq nömrələnib, son səhifənin nömrəsi ${pages} olub. Bunun üçün cəmi neçə rəqəm yazılıb?`,
         `The pages of a magazine are numbered from one to ${pages}. How many digits are printed in all?`,
         `Страницы журнала пронумерованы от единицы до ${pages}. Сколько всего цифр для этого напечатали?`,
       ),
@@ -204,7 +204,7 @@ export const pageNumbers = kind('page-numbers', [2, 5], (dice, level) => {
   }
   return {
     question: say(
-      `Kitabın səhifələrini birdən başlayaraq nömrələmək üçün ${digits} rəqəm yazıldı. Kitabda neçə səhifə var?`,
+      `Kitabın səhifələrini ilk səhifədən başlayaraq nömrələmək üçün ${digits} rəqəm yazıldı. Kitabda neçə səhifə var?`,
       `Numbering a book's pages from one took ${digits} digits. How many pages has the book?`,
       `Для нумерации страниц книги, начиная с первой, нужно напечатать ${digits} ${ruForm(digits, 'цифру', 'цифры', 'цифр')}. Сколько в книге страниц?`,
     ),
@@ -417,6 +417,44 @@ export const schoolTrip = kind('school-trip', [3, 5], (dice, level) => {
       'Тем, кто не поместился в полные автобусы, нужен ещё один',
       division,
       asksEmpty ? math`${seats} - ${extra} = ${seats - extra}` : math`${full} + 1 = ${full + 1}`,
+    ),
+  };
+});
+
+export const numberLine = kind('number-line', [1, 4], (dice, level) => {
+  const [start, step, parts] = [
+    10 * dice.int(2, 30 * level),
+    dice.pick(level === 1 ? [2, 5, 10] : [4, 6, 15, 20, 25]),
+    dice.int(4, 8),
+  ];
+  const taken = dice.int(2, parts - 1);
+  const [end, right] = [start + parts * step, start + taken * step];
+  const marks = parts - 1;
+  const told =
+    level === 4
+      ? say(
+          `${marks} daxili nöqtə ilə bərabər hissələrə`,
+          `into equal steps by ${marks} marks inside it`,
+          `на равные части, и внутри него ${marks} ${ruForm(marks, 'отметка', 'отметки', 'отметок')}`,
+        )
+      : say(
+          `${parts} bərabər hissəyə`,
+          `into ${parts} equal steps`,
+          `на ${parts} ${ruForm(parts, 'равную часть', 'равные части', 'равных частей')}`,
+        );
+  return {
+    question: say(
+      `Ədəd oxunda ${start} və ${end} arasındakı parça ${told.az} bölünüb. ${start} ədədindən ${taken} bölgü sağda hansı ədəd yerləşir?`,
+      `The number line from ${start} to ${end} is split ${told.en}. Which number is ${taken} steps to the right of ${start}?`,
+      `Отрезок числового луча от ${start} до ${end} разделён ${told.ru}. Какое число находится на ${taken} ${ruForm(taken, 'деление', 'деления', 'делений')} правее числа ${start}?`,
+    ),
+    ...amount(right, [start + taken, right - step, right + step, end - taken * step]),
+    explanation: worked(
+      `Aralıqların sayı: ${parts}. Əvvəlcə bir bölgünün qiymətini tap`,
+      `There are ${parts} gaps. First find the size of one step`,
+      `Промежутков всего ${parts}. Сначала найди цену деления`,
+      math`(${end} - ${start}) \div ${parts} = ${step}`,
+      math`${start} + ${taken} \times ${step} = ${right}`,
     ),
   };
 });

@@ -123,9 +123,7 @@ export const whatPercent = kind('what-percent', [1, 5], (dice, level) => {
       `An archer ${told.en}. What percentage of the shots were ${asksMisses ? 'misses' : 'hits'}?`,
       `Лучник ${told.ru}. Сколько процентов выстрелов были ${asksMisses ? 'промахами' : 'точными'}?`,
     ),
-    ...(right > 96
-      ? amount(right, [count, right - 4, right - 6, right - 10], '%')
-      : amount(right, [100 - right, count, shots - count], '%')),
+    ...amount(right, [100 - right, count, shots - count], '%'),
     explanation: worked(
       'Hissəni bütün atışların sayına böl və yüzə vur',
       'Divide the part by the number of all the shots, and multiply by a hundred',

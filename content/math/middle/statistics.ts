@@ -43,7 +43,7 @@ export const mean = kind('mean', [1, 4], (dice, level) => {
   };
 });
 
-export const neededScore = kind('needed-score', [4, 5], (dice) => {
+export const neededScore = kind('needed-score', [5, 5], (dice) => {
   const who = dice.pick(CHARACTERS);
   const [tests, now, gain] = [dice.int(3, 7), dice.int(55, 85), dice.int(1, 4)];
   const goal = now + gain;
@@ -55,10 +55,7 @@ export const neededScore = kind('needed-score', [4, 5], (dice) => {
       `After ${tests} tests ${who.en}'s mean score is ${now}. What score in the next test would raise the mean to ${goal}?`,
       `Средний балл ${who.ruGenitive} после ${tests} тестов равен ${now}. Сколько баллов нужно набрать в следующем тесте, чтобы средний балл стал равен ${goal}?`,
     ),
-    ...amount(
-      needed,
-      [goal + gain, needed - gain, needed + gain, goal].filter((n) => n <= 100),
-    ),
+    ...amount(needed, [goal + gain, needed - gain, needed + gain, goal], undefined, 100),
     explanation: worked(
       'Lazım olan bal cəmindən indiki cəmi çıx',
       'Take the total so far from the total needed',
@@ -92,7 +89,7 @@ export const pieChart = kind('pie-chart', [1, 5], (dice, level) => {
   const fans = (all * angle) / 360;
   if (!Number.isInteger(fans)) return null;
   const sector = say(
-    `Dairəvi diaqramda şahmat sektorunun bucağı ${angle}° olur.`,
+    `Dairəvi diaqramda şahmat sektorunun bucağı ${angle} dərəcədir.`,
     `In a pie chart of pupils' hobbies, the chess sector is ${angle}°.`,
     `На круговой диаграмме увлечений сектор шахмат равен ${angle}°.`,
   );

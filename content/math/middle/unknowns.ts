@@ -1,4 +1,4 @@
-import { CHARACTERS, counted, MANAT, ruDid, say } from '../../kit';
+import { CHARACTERS, counted, MANAT, ruDid, ruForm, say } from '../../kit';
 import { amount, formulas } from './answers';
 import { differentRolls, kind, math, nth, part, rolls, solveEquation, worked } from './drafting';
 
@@ -96,7 +96,7 @@ export const thinkOfNumber = kind('think-of-number', [2, 5], (dice, level) => {
     ),
     say(`üzərinə ${plus} əlavə etdi`, `added ${plus}`, `${ruDid(who, 'прибавил')} ${plus}`),
     say(
-      `cəmi ${parts} dəfə azaltdı`,
+      `alınan ədədi ${parts} dəfə azaltdı`,
       `divided the sum by ${parts}`,
       `${ruDid(who, 'разделил')} сумму на ${parts}`,
     ),
@@ -140,7 +140,7 @@ export const writeExpression = kind('write-expression', [1, 4], (dice, level) =>
       question: say(
         `Bir kitabın qiyməti $x$ manatdır. ${n} kitab sifariş edildi, çatdırılma isə ${price.az} oldu. Ümumi məbləği hansı ifadə göstərir?`,
         `A book costs $x$ manats. You order ${n} books and pay ${price.en} for delivery. Which expression gives the total?`,
-        `Книга стоит $x$ манатов. Заказали книги (${n} шт.) и заплатили ${price.ru} за доставку. Какое выражение даёт всю сумму?`,
+        `Книга стоит $x$ манатов. Заказали ${n} ${ruForm(n, 'книгу', 'книги', 'книг')} и заплатили ${price.ru} за доставку. Какое выражение даёт всю сумму?`,
       ),
       ...formulas(right, [
         `${p}x + ${n}`,
@@ -163,7 +163,7 @@ export const writeExpression = kind('write-expression', [1, 4], (dice, level) =>
     question: say(
       `Dəftər $x$ manatdır, albom isə ondan ${price.az} bahadır. ${n} dəftər və ${pens} albom birlikdə neçə manatdır?`,
       `A notebook costs $x$ manats, and an album costs ${price.en} more. What do ${n} notebooks and ${pens} albums cost together?`,
-      `Тетрадь стоит $x$ манатов, а альбом на ${price.ru} дороже. Сколько стоят вместе тетради (${n} шт.) и альбомы (${pens} шт.)?`,
+      `Тетрадь стоит $x$ манатов, а альбом на ${price.ru} дороже. Сколько стоят вместе ${n} ${ruForm(n, 'тетрадь', 'тетради', 'тетрадей')} и ${pens} ${ruForm(pens, 'альбом', 'альбома', 'альбомов')}?`,
     ),
     ...formulas(right, [
       `${n + pens}x + ${p}`,
@@ -210,7 +210,7 @@ export const twoShelves = kind('two-shelves', [3, 5], (dice, level) => {
     question: say(
       `İki rəfdə cəmi ${total} kitab var. ${told.az} Üst rəfdə neçə kitab var?`,
       `Two shelves hold ${total} books. ${told.en} How many books are on the top shelf?`,
-      `Всего книг на двух полках: ${total}. ${told.ru} Сколько книг на верхней полке?`,
+      `На двух полках ${total} ${ruForm(total, 'книга', 'книги', 'книг')}. ${told.ru} Сколько книг на верхней полке?`,
     ),
     ...amount(more, [less, total / 2, total / 2 + more - less, total - k]),
     explanation: worked(

@@ -1,41 +1,33 @@
-import type { Grade, Term } from '../../../contract/curriculum';
-import { say, type QuestionKind, type TopicPlan } from '../../kit';
-import * as angles from './angles';
-import * as boxes from './boxes';
-import * as decimals from './decimals';
-import * as fractions from './fractions';
-import * as journeys from './journeys';
-import * as measures from './measures';
-import * as naturals from './naturals';
-import * as percents from './percents';
-import * as statistics from './statistics';
-import * as unknowns from './unknowns';
+import * as angles from '../angles';
+import * as boxes from '../boxes';
+import * as decimals from '../decimals';
+import * as everyday from '../everyday';
+import * as fractions from '../fractions';
+import * as journeys from '../journeys';
+import * as measures from '../measures';
+import * as naturals from '../naturals';
+import * as percents from '../percents';
+import * as statistics from '../statistics';
+import * as unknowns from '../unknowns';
+import { topicOf } from './topicOf';
 
-const topicOf =
-  (grade: Grade) =>
-  (
-    term: Term,
-    key: string,
-    name: [az: string, en: string, ru: string],
-    kinds: QuestionKind[],
-  ): TopicPlan => ({ grade, term, key, name: say(...name), kinds });
-
-const fifth = topicOf(5);
+const topic = topicOf(5);
 
 export const GRADE_5 = [
-  fifth(
+  topic(
     1,
     'natural-numbers',
     ['Natural ədədlər', 'Natural numbers', 'Натуральные числа'],
     [
       naturals.digitValue,
+      naturals.numberLine,
       naturals.roundNatural,
       naturals.expandedForm,
       naturals.digitCards,
       naturals.pageNumbers,
     ],
   ),
-  fifth(
+  topic(
     1,
     'operations',
     ['Ədədlər üzərində əməllər', 'Calculating with whole numbers', 'Действия с числами'],
@@ -47,7 +39,7 @@ export const GRADE_5 = [
       naturals.schoolTrip,
     ],
   ),
-  fifth(
+  topic(
     1,
     'expressions-and-equations',
     ['İfadələr və tənliklər', 'Expressions and equations', 'Выражения и уравнения'],
@@ -59,7 +51,7 @@ export const GRADE_5 = [
       unknowns.twoShelves,
     ],
   ),
-  fifth(
+  topic(
     1,
     'speed-and-price',
     [
@@ -67,15 +59,29 @@ export const GRADE_5 = [
       'Speed and price problems',
       'Задачи на движение и покупки',
     ],
-    [journeys.shoppingChange, journeys.steadySpeed, journeys.twoCyclists, journeys.riverBoat],
+    [
+      journeys.shoppingChange,
+      journeys.steadySpeed,
+      journeys.twoCyclists,
+      journeys.riverBoat,
+      everyday.savings,
+      everyday.twoReceipts,
+      everyday.trainAndBridge,
+    ],
   ),
-  fifth(
+  topic(
     1,
     'units-and-time',
     ['Ölçü vahidləri və vaxt', 'Units and time', 'Единицы измерения и время'],
-    [measures.convertUnits, measures.timetable, measures.ribbon, measures.treesInRow],
+    [
+      measures.convertUnits,
+      measures.timetable,
+      measures.ribbon,
+      everyday.weekday,
+      measures.treesInRow,
+    ],
   ),
-  fifth(
+  topic(
     2,
     'fractions',
     ['Adi kəsrlər', 'Fractions', 'Обыкновенные дроби'],
@@ -84,10 +90,11 @@ export const GRADE_5 = [
       fractions.simplifyFraction,
       fractions.compareFractions,
       fractions.mixedNumber,
+      everyday.fractionOfUnit,
       fractions.fractionOfBook,
     ],
   ),
-  fifth(
+  topic(
     2,
     'adding-fractions',
     [
@@ -95,9 +102,9 @@ export const GRADE_5 = [
       'Adding and subtracting fractions',
       'Сложение и вычитание дробей',
     ],
-    [fractions.addFractions, fractions.gardenLeft, fractions.fractionEquation],
+    [fractions.addFractions, fractions.gardenLeft, everyday.hike, fractions.fractionEquation],
   ),
-  fifth(
+  topic(
     2,
     'multiplying-fractions',
     [
@@ -105,9 +112,9 @@ export const GRADE_5 = [
       'Multiplying and dividing fractions',
       'Умножение и деление дробей',
     ],
-    [fractions.multiplyFractions, fractions.juiceGlasses, fractions.twoPipes],
+    [fractions.multiplyFractions, fractions.juiceGlasses, everyday.partOfPart, fractions.twoPipes],
   ),
-  fifth(
+  topic(
     3,
     'decimals',
     ['Onluq kəsrlər', 'Decimals', 'Десятичные дроби'],
@@ -119,25 +126,25 @@ export const GRADE_5 = [
       decimals.marketPrice,
     ],
   ),
-  fifth(
+  topic(
     3,
     'percentages',
     ['Faiz', 'Percentages', 'Проценты'],
     [percents.percentOf, percents.discount, percents.whatPercent],
   ),
-  fifth(
+  topic(
     3,
     'angles',
     ['Bucaqlar', 'Angles', 'Углы'],
     [angles.angleParts, angles.adjacentAngles, angles.clockHands],
   ),
-  fifth(
+  topic(
     4,
     'area-and-volume',
     ['Sahə və həcm', 'Area and volume', 'Площадь и объём'],
     [boxes.rectangle, boxes.floorTiles, boxes.cuboid, boxes.aquarium],
   ),
-  fifth(
+  topic(
     4,
     'data',
     ['Ədədi orta və diaqramlar', 'Averages and charts', 'Среднее и диаграммы'],
