@@ -22,6 +22,11 @@ describe('English item lists', () => {
     });
   });
 
+  it('capitalises options that open a new line', () => {
+    const [draft] = draftsOf('2 People say so. // {it/there/that/this} is said.');
+    expect(draft).toMatchObject({ right: 'It', wrong: ['There', 'That', 'This'] });
+  });
+
   it('refuses an item without a difficulty, without options or with misquoted evidence', () => {
     expect(() => draftsOf('I {am/is/are/be} here.')).toThrow('difficulty');
     expect(() => draftsOf('1 I am here.')).toThrow('options');

@@ -14,7 +14,7 @@ export const smallLetters = (id: string, list: string) =>
         question: say(
           `İngilis əlifbasında böyük ${capital} hərfinin kiçiyi hansıdır?`,
           `Find the small letter for big ${capital}.`,
-          `Найди маленькую букву для большой английской ${capital}.`,
+          `Найди маленькую пару для большой английской буквы ${capital}.`,
         ),
         right,
         wrong,

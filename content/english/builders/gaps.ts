@@ -25,7 +25,7 @@ export const rule = (az: string, en: string, ru: string, items: string, shared?:
 
 const FILL_THE_GAP = say('Boşluğu doldur.', 'Fill the gap.', 'Заполни пропуск.');
 const CUE = say('İpucu', 'The cue', 'Подсказка');
-const SENTENCE_START = /(?:^|[.!?–] )\[?$/;
+const SENTENCE_START = /(?:^|[.!?–] |\/\/ )\[?$/;
 
 const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 const displayed = (text: string) => text.replace(/[[\]]/g, '').replaceAll(' // ', '\n');
@@ -78,8 +78,17 @@ export const dialogues = (id: string, items: string): ListedKind =>
 export const opposites = (id: string, items: string): ListedKind =>
   instructed(
     id,
-    say('Əks mənalı sözü seç.', 'Choose the opposite.', 'Выбери слово с обратным значением.'),
-    rule('Bu sözlər əks mənalıdır.', 'These words are opposites.', 'Это антонимы.', items),
+    say(
+      'Əks mənalı sözü seç.',
+      'Choose the opposite.',
+      'Выбери слово с противоположным значением.',
+    ),
+    rule(
+      'Bu sözlər əks mənalıdır.',
+      'These words are opposites.',
+      'Эти слова противоположны по смыслу.',
+      items,
+    ),
   );
 
 export const phrasalVerbs = (id: string, items: string): ListedKind =>

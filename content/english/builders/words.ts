@@ -30,7 +30,7 @@ export const meanings = (id: string, list: string): ListedKind =>
         right: word,
         wrong: others.map((other) => other.word),
         explanation: say(
-          `İngilis dilində “${word}” — “${az}” deməkdir. Digər sözlər: ${glossary('az')}.`,
+          `İngilis dilində “${word}” sözü “${az}” deməkdir. Digər sözlər: ${glossary('az')}.`,
           `The word is “${word}”. ${clue}`,
           `По-английски «${ru}» — “${word}”. Остальные слова: ${glossary('ru')}.`,
         ),

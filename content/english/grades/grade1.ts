@@ -59,7 +59,7 @@ export const GRADE_1 = [
     ['Ona qədər saylar', 'Numbers to ten', 'Числа до десяти'],
     instructed(
       'count-shapes',
-      say('Say və sözü seç.', 'Count and choose the word.', 'Сосчитай и выбери слово.'),
+      say('Fiqurları say və sözü seç.', 'Count and choose the word.', 'Сосчитай и выбери слово.'),
       rule(
         'İngiliscə belə sayırıq: one (1), two (2), three (3), four (4), five (5).',
         'We count: one (1), two (2), three (3), four (4), five (5).',
@@ -143,7 +143,7 @@ export const GRADE_1 = [
     ...meaningsAndSpelling(
       'school',
       `
-1 pen|qələm|ручка|It has ink in it.
+1 pen|diyircəkli qələm|ручка|It has ink in it.
 1 book|kitab|книга|It has pages to read.
 1 bag|çanta|сумка|You carry your things in it.
 2 desk|parta|парта|A table for a pupil.
@@ -242,12 +242,12 @@ export const GRADE_1 = [
       'body',
       `
 1 nose|burun|нос|You smell with it.
-1 hand|əl|кисть руки|It has five fingers.
+1 hand|əl|рука|It has five fingers.
 2 eye|göz|глаз|You see with it.
 2 ear|qulaq|ухо|You hear with it.
 2 head|baş|голова|It is on top of your neck.
 3 mouth|ağız|рот|You put food in it.
-3 hair|saç|волосы|You comb it.
+3 hair|saç|волосы|It grows long, and you cut it.
 4 tooth|diş|зуб|It is white and hard.
 4 knee|diz|колено|Your leg bends here.`,
     ),
@@ -263,7 +263,7 @@ export const GRADE_1 = [
 1 milk|süd|молоко|A white drink from a cow.
 1 egg|yumurta|яйцо|A hen lays it.
 2 cake|tort|торт|It has candles on your birthday.
-2 tea|çay (içki)|чай|A hot drink made from leaves.
+2 tea|çay|чай|A hot drink made from leaves.
 2 banana|banan|банан|A long yellow fruit.
 3 bread|çörək|хлеб|We make toast from it.
 3 water|su|вода|Rain is made of it.

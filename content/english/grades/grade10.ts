@@ -33,7 +33,7 @@ export const GRADE_10 = [
       rule(
         'Bitmiş zamanların məchul növü have, has, had + been + üçüncü forma ilə düzəlir.',
         'The passive of perfect tenses is have, has or had + been + participle.',
-        'Пассив совершённых времён — have, has, had + been + третья форма.',
+        'Пассив перфектных времён — have, has, had + been + третья форма.',
         `
 1 The tickets [have] {been/being/be/was} sold.
 2 [The flight] {has been/has/have been/is been} cancelled by the airline.
@@ -70,9 +70,9 @@ export const GRADE_10 = [
 4 How often {do you have/you have/are you/do you make} [your teeth checked]?`,
       ),
       rule(
-        'İşi görən şəxs deyiləndə have + şəxs + feil, amma get + şəxs + to + feil işlənir. Məchul be made özündən sonra to tələb edir.',
-        'To name the doer, use have + person + verb, but get + person + to + verb. The passive be made takes to.',
-        'Если исполнитель назван: have + человек + глагол, но get + человек + to + глагол. После пассивного be made нужно to.',
+        'İşi görən şəxs deyiləndə have və ya make + şəxs + feil, amma get + şəxs + to + feil işlənir. Məchul be made özündən sonra to tələb edir.',
+        'To name the doer, use have or make + person + verb, but get + person + to + verb. The passive be made takes to.',
+        'Если исполнитель назван: have или make + человек + глагол, но get + человек + to + глагол. После пассивного be made нужно to.',
         `
 4 I'll [get my brother] {to help/help/helped/helps} us.
 5 I'll [have the porter] {bring/to bring/brought/brings} up your bags.
@@ -207,7 +207,7 @@ export const GRADE_10 = [
 1 {although/despite/however/in spite} [he was ill], he went to work.
 1 We went out {despite/although/even though/however} [the rain].
 2 [In spite] {of/that/to/from} the noise, I slept well.
-2 The hotel was cheap. {however/although/despite/whereas}[, it] was very clean.
+2 [The hotel was cheap]. {however/although/despite/whereas}, it was very clean.
 3 She passed [despite] {being/she was/to be/of being} nervous.
 4 I love the city, {whereas/despite/in spite of/because of} [my brother prefers] the country.
 5 He went on running [despite the] {fact/reason/thing/case} that his leg hurt.`,
@@ -219,7 +219,7 @@ export const GRADE_10 = [
         `
 2 I got up early [in {order/case/spite/aim} to] catch the train.|üçün|with the aim of|для того чтобы
 3 The flight was late [{due/because/as/since} to] fog.|səbəbindən|because of|из-за
-3 Speak up [{so/as/for/to} that] everyone can hear.|ki, ... bilsin|with the aim that|чтобы
+3 Speak up [{so/as/for/to} that] everyone can hear.|bu məqsədlə ki|with the aim that|чтобы
 4 Take a coat [in {case/order/spite/event}] it gets cold.|ehtiyat üçün|because it may happen|на случай, если
 4 You can go out [as {long/much/well/far} as] you are back by nine.|bu şərtlə ki|only if|при условии, что
 5 Leave now; [{otherwise/unless/whereas/moreover}] you will miss the last bus.|əks halda|if you do not|иначе`,
@@ -260,7 +260,7 @@ export const GRADE_10 = [
       rule(
         'Unless “if not”, would rather isə “prefer” mənasını verir.',
         'Unless means if not, and would rather means would prefer.',
-        'Unless равно if not, а would rather — would prefer.',
+        'Unless значит то же, что if not, а would rather — то же, что would prefer.',
         `
 3 [If you don't] hurry, we'll be late. // We'll be late {unless/if/when/because} you hurry.
 5 I would [prefer] to stay in. // I would {rather/better/like/prefer} stay in.`,
@@ -312,14 +312,14 @@ export const GRADE_10 = [
 2 We [set {off/up/down/in}] for the coast at dawn.|yola düşdük|began a journey|отправились
 2 Thieves [broke {into/down/off/up}] the shop through a window.|zorla girdilər|entered by force|вломились
 3 It took her weeks to [get {over/off/by/away}] the flu.|sağalmaq|recover from|оправиться
-3 The police are [looking {into/after/up/out}] the cause of the crash.|araşdırır|investigating|расследует
+3 The police are [looking {into/after/like/out}] the cause of the crash.|araşdırır|investigating|расследует
 3 The story isn't true. He [made it {up/out/off/over}].|uydurdu|invented it|выдумал
 3 My alarm didn't [go {off/out/up/over}], so I woke late.|çalmaq|ring|сработать
 4 You should [cut {down/off/up/in} on] sugar.|azaltmaq|have less|сократить
 4 I [came {across/along/over/through}] this photo by chance in a drawer.|təsadüfən tapdım|found by chance|наткнулся
 4 The rumour [turned {out/up/over/down}] to be false.|məlum oldu|proved|оказался
-5 He cheated and [got {away/along/over/by} with] it: nobody noticed.|cəzasız qaldı|escaped punishment for|остался безнаказанным
-5 The deal [fell {through/out/over/behind}], so nothing was signed.|baş tutmadı|failed to happen|сорвалась`,
+5 He cheated and [got {away/along/over/up} with] it: nobody noticed.|cəzasız qaldı|escaped punishment for|остался безнаказанным
+5 The deal [fell {through/out/under/behind}], so nothing was signed.|baş tutmadı|failed to happen|сорвалась`,
     ),
   ),
   topic(

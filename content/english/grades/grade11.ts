@@ -63,7 +63,7 @@ export const GRADE_11 = [
       rule(
         "It's time, would rather + şəxs, as if və suppose ifadələrindən sonra xəyali vəziyyət üçün keçmiş zaman işlənir.",
         "A past form shows an unreal situation after it's time, would rather + person, as if and suppose.",
-        "После it's time, would rather + человек, as if и suppose нереальную ситуацию выражает прошедшее время.",
+        "После it's time, would rather + человек, as if и suppose нереальную ситуацию выражают через прошедшее время.",
         `
 1 [It's time] we {went/gone/will go/going} home.
 2 [It's high time] you {found/finding/will find/to find} a job.
@@ -128,7 +128,7 @@ export const GRADE_11 = [
       rule(
         'Razılıq təsdiqə so, inkara neither ilə bildirilir, sonra köməkçi feil və mübtəda gəlir.',
         'Agree with so after a positive and neither after a negative, then the helping verb and subject.',
-        'Согласие с утверждением выражает so, с отрицанием — neither, затем идут вспомогательный глагол и подлежащее.',
+        'Согласие с утверждением выражают через so, с отрицанием — neither, затем идут вспомогательный глагол и подлежащее.',
         `
 1 – I [love] jazz. // – So {do I/am I/I love/have I}.
 2 – I [haven't] finished. // – {neither/so/either/too} have I.`,
@@ -161,7 +161,7 @@ export const GRADE_11 = [
       rule(
         'Daha əvvəl bitmiş hərəkət having + üçüncü forma, məchul növdə having been + üçüncü forma ilə deyilir.',
         'For an earlier action, use having + participle, or having been + participle in the passive.',
-        'Более раннее действие выражает having + третья форма, в пассиве — having been + третья форма.',
+        'Более раннее действие выражают так: having + третья форма, в пассиве — having been + третья форма.',
         `
 2 [Having] {finished/finish/finishing/to finish} the test, she left.
 3 {having/had/being/have} [lost his key], he couldn't get in.
@@ -209,7 +209,7 @@ export const GRADE_11 = [
       rule(
         'Feili, sifəti və ya bütün cümləni zərf təyin edir.',
         'An adverb describes a verb, an adjective or a whole sentence.',
-        'Глагол, прилагательное или всё предложение определяет наречие.',
+        'Наречие определяет глагол, прилагательное или всё предложение.',
         `
 2 Prices have [risen] {significantly/significant/significance/signify}.
 3 It is becoming {increasingly/increasing/increased/increase} [difficult] to park.
@@ -301,14 +301,14 @@ export const GRADE_11 = [
 1 Can you [give me a {hand/foot/knee/thumb}] with these boxes?|mənə kömək etmək|help me|помочь мне
 2 Let's [keep in {touch/hand/reach/talk}] after school ends.|əlaqə saxlamaq|go on communicating|оставаться на связи
 2 I can't [make up my {mind/head/brain/heart}] which to buy.|qərara gəlmək|decide|решиться
-2 He told a joke to [break the {ice/glass/snow/wall}].|gərginliyi götürmək|make strangers feel relaxed|разрядить обстановку
+2 He told a joke to [break the {ice/glass/snow/wall}].|gərginliyi aradan qaldırmaq|make strangers feel relaxed|разрядить обстановку
 3 Please [keep an {eye/arm/elbow/ankle} on] my bag.|göz qoymaq|watch|присмотреть
 3 I am feeling [under the {weather/rain/sky/wind}] today.|bir az xəstə|slightly ill|неважно себя чувствовать
 3 We meet only [once in a blue {moon/sky/sea/star}].|ayda-ildə bir dəfə|very rarely|очень редко
 3 The news came [out of the {blue/black/red/green}].|gözlənilmədən|with no warning|как гром среди ясного неба
 4 Don't [take your friends for {granted/given/sure/free}].|dostların qədrini bilməmək|fail to value them|не ценить друзей
 4 That name [rings a {bell/phone/clock/song}], but I can't place it.|tanış gəlir|sounds familiar|кажется знакомым
-4 Losing my notes was [the last {straw/stick/leaf/stone}].|səbri daşıran son damla|the final problem that I could bear|последняя капля
+4 Losing my notes was [the last {straw/stick/leaf/stone}].|səbri daşıran son damla|the problem that finally makes it all too much|последняя капля
 5 He boasts, so [take it with a grain of {salt/sugar/rice/sand}].|şübhə ilə yanaşmaq|do not fully believe it|отнестись с недоверием
 5 The builders [cut {corners/edges/sides/angles}] to save money.|işi başdansovdu gördülər|did the job badly and cheaply|схалтурили`,
     ),
@@ -319,7 +319,7 @@ export const GRADE_11 = [
 1 How do you [deal {with/on/at/about}] stress?|öhdəsindən gəlmək|handle|справляться с
 2 What does UN [stand {for/by/out/up}]?|mənasını vermək|be short for|расшифровываться
 2 She [pointed {out/off/over/away}] that the figures were old.|qeyd etdi|drew attention to the fact|отметила
-2 We must [get {rid/free/lost/clear} of] this old sofa.|canını qurtarmaq|throw away|избавиться от
+2 We must [get {rid/gone/lost/thrown} of] this old sofa.|canını qurtarmaq|throw away|избавиться от
 3 The internet has [brought {about/at/down/apart}] huge changes.|səbəb olub|caused|вызвал
 3 He [dropped {out/off/down/away} of] university after a year.|yarımçıq qoydu|left without finishing|бросил учёбу
 3 The painkiller is starting to [wear {off/out/on/down}].|təsiri keçmək|lose its effect|переставать действовать
@@ -337,7 +337,7 @@ export const GRADE_11 = [
     setPhrases(
       'essay-phrases',
       `
-1 [In my {opinion/idea/thinking/meaning}], exams are useful.|məncə|I think|по моему мнению
+1 [In my {opinion/idea/sense/meaning}], exams are useful.|məncə|I think|по моему мнению
 1 [On the other {hand/arm/foot/way}], they cause stress.|digər tərəfdən|from the opposite viewpoint|с другой стороны
 2 [To sum {up/in/on/off}], both views have merit.|yekun olaraq|in short|подводя итог
 2 He missed classes and, [as a {result/reason/cause/finish}], failed.|nəticədə|therefore|в результате

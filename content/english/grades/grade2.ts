@@ -8,7 +8,7 @@ export const GRADE_2 = [
     gaps(
       'am-is-are',
       rule(
-        'I ilə am, bir şəxs və ya əşya ilə is, you və cəm ilə are işlənir.',
+        'I ilə am; bir şəxs və ya əşya ilə is; you və cəm ilə are işlənir.',
         'Use am with I, is with one person or thing, and are with you or with many.',
         'С I нужно am, с одним человеком или предметом — is, с you и когда их много — are.',
         `
@@ -32,7 +32,7 @@ export const GRADE_2 = [
     gaps(
       'subject-pronouns',
       rule(
-        'He oğlan və kişi, she qız və qadın, it bir əşya, they onlar, we isə biz deməkdir.',
+        'He oğlan və kişi, she qız və qadın, it isə əşya haqqında deyilir. They “onlar”, we “biz” deməkdir.',
         'He is for a boy or man, she for a girl or woman, it for a thing, they for many, and we for me with others.',
         'He — мальчик или мужчина, she — девочка или женщина, it — предмет, they — они, we — мы.',
         `
@@ -130,7 +130,7 @@ export const GRADE_2 = [
 2 shirt|köynək|рубашка|A light top with a collar and buttons.
 3 skirt|ətək|юбка|It hangs from a girl's waist and has no legs.
 3 jeans|cins şalvar|джинсы|Long blue denim trousers.
-3 scarf|şərf|шарф|It keeps your neck warm.
+3 scarf|şərf|шарф|You wrap it round your neck.
 4 gloves|əlcək|перчатки|They keep your hands warm.
 4 belt|kəmər|ремень|It has a buckle and holds up trousers.
 4 pocket|cib|карман|A little place in clothes for keys.
@@ -145,7 +145,7 @@ export const GRADE_2 = [
     ...meaningsAndSpelling(
       'home',
       `
-1 bed|çarpayı|кровать|It has a pillow and a blanket on it.
+1 bed|çarpayı|кровать|You sleep in it every night.
 1 table|masa|стол|It has four legs. We put plates on it.
 1 lamp|lampa|лампа|It gives light.
 2 sofa|divan|диван|A long, soft seat for three people.

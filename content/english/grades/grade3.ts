@@ -21,7 +21,7 @@ export const GRADE_3 = [
 5 Who are {these/this/that/they} [children]?`,
       ),
       rule(
-        'Tək əşyadan əvvəl samit səs gələndə a, sait səs gələndə an işlənir.',
+        'Bir əşya haqqında danışanda samit səsdən əvvəl a, sait səsdən əvvəl an işlənir.',
         'For one thing, use a before a consonant sound and an before a vowel sound.',
         'Для одного предмета перед согласным звуком ставим a, перед гласным — an.',
         `
@@ -229,7 +229,7 @@ export const GRADE_3 = [
 2 – [Happy {birthday/morning/night/please}]! // – Thanks! I am nine today.|ad günün mübarək|a wish on the day you were born|с днём рождения
 2 – [Where are you {from/of/on/for}]? // – Azerbaijan.|haralısan|it asks about your home country|откуда ты
 3 – [How {many/much/old/long}] pens are there? // – Six.|neçə|it asks about a number|сколько
-3 – [{may/am/have/does} I come in]? // – Yes, please do.|içəri girə bilərəm|a polite way to ask to enter|можно войти
+3 – [{may/am/have/does} I come in]? // – Yes, please do.|içəri girə bilərəmmi|a polite way to ask to enter|можно войти
 3 – [What {time/clock/day/month} is it]? // – It is five o'clock.|saat neçədir|it asks about the hour|который час
 3 – You are late. // – [I am {sorry/welcome/please/thanks}].|bağışlayın|we say it to apologise|извините
 4 – [How {much/many/old/long}] is the ball? // – Five manats.|neçəyədir|it asks about the price|сколько стоит
@@ -252,7 +252,7 @@ export const GRADE_3 = [
 2 tree|ağac|дерево|It has a trunk and branches.
 2 wind|külək|ветер|Moving air.
 3 cloud|bulud|облако|It is white and floats in the sky.
-3 river|çay (axar su)|река|Water that flows between two banks.
+3 river|çay|река|Water that flows between two banks.
 4 mountain|dağ|гора|A very high hill.
 4 rainbow|göy qurşağı|радуга|Seven colours in the sky.
 5 lightning|şimşək|молния|A bright flash in a storm.`,

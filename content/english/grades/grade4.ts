@@ -124,7 +124,7 @@ export const GRADE_4 = [
 2 farmer|fermer|фермер|This person grows wheat and keeps cows.
 2 singer|müğənni|певец|This person performs songs.
 2 cook|aşpaz|повар|This person makes soup in a restaurant.
-2 pilot|pilot|лётчик|This person flies a plane.
+2 pilot|təyyarəçi|лётчик|This person flies a plane.
 3 dentist|diş həkimi|стоматолог|This person looks after your teeth only.
 3 builder|inşaatçı|строитель|This person makes houses from bricks.
 3 artist|rəssam|художник|This person paints pictures.
@@ -209,7 +209,7 @@ export const GRADE_4 = [
     gaps(
       'was-were',
       rule(
-        'Keçmişdə I, he, she, it ilə was, you, we, they ilə were işlənir.',
+        'Keçmişdə I, he, she, it ilə was; you, we, they ilə were işlənir.',
         'In the past, use was with I, he, she or it, and were with you, we or they.',
         'В прошедшем времени с I, he, she, it нужно was, с you, we, they — were.',
         `
@@ -264,7 +264,7 @@ export const GRADE_4 = [
     meanings(
       'town-places',
       `
-1 park|park|парк|A green place in town for walks.
+1 school|məktəb|школа|Children have lessons here every weekday.
 1 zoo|zoopark|зоопарк|You can see live lions and monkeys here.
 1 hospital|xəstəxana|больница|Doctors and nurses work here.
 2 cinema|kinoteatr|кинотеатр|You watch films on a big screen here.

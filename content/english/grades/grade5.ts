@@ -10,7 +10,7 @@ export const GRADE_5 = [
       rule(
         'Vərdişlər və ümumi faktlar Present Simple ilə deyilir.',
         'Habits and general facts take the present simple.',
-        'Привычки и общие факты выражает Present Simple.',
+        'Привычки и общие факты выражают через Present Simple.',
         `
 1 Leyla [usually] {walks/walk/walking/are walking} to school.
 1 We {visit/visits/visiting/is visiting} Grandma [every Sunday].
@@ -22,7 +22,7 @@ export const GRADE_5 = [
       rule(
         'Danışıq anında gedən hərəkət Present Continuous ilə deyilir: am, is, are + -ing.',
         'An action in progress now takes the present continuous: am, is or are + -ing.',
-        'Действие в момент речи выражает Present Continuous: am, is, are + -ing.',
+        'Действие в момент речи выражают через Present Continuous: am, is, are + -ing.',
         `
 1 [Look]! It {is snowing/snows/snow/are snowing}.
 2 Be quiet! The baby {is sleeping/sleeps/sleep/are sleeping} [now].
@@ -48,13 +48,13 @@ export const GRADE_5 = [
         'Вопросительное слово выбираем по ответу.',
         `
 1 – [{where/when/who/why}] do you live? // – In Sumgait.|harada|it asks about a place|где
-1 – [{when/where/who/what}] is your birthday? // – In May.|nə vaxt|it asks about a time|когда
+1 – [{when/where/who/why}] is your birthday? // – In May.|nə vaxt|it asks about a time|когда
 1 – [{who/where/when/why}] is your best friend? // – Nigar.|kim|it asks about a person|кто
 2 – [{why/what/where/who}] do you like summer? // – Because it is hot.|niyə|it asks for a reason|почему
 2 – [{how/what/where/who}] do you go to school? // – By metro.|necə|it asks about the way|как
 2 – [{what/who/how/where}] is in the box? // – Some old coins.|nə|it asks about a thing|что
 3 – [{whose/who/who's/where}] phone is ringing? // – Mine.|kimin|it asks about the owner|чей
-3 – [How {often/long/much/far}] do you swim? // – Twice a week.|nə qədər tez-tez|it asks how many times|как часто
+3 – [How {often/long/many/far}] do you swim? // – Twice a week.|nə qədər tez-tez|it asks how many times|как часто
 3 – [How {tall/long/heavy/old}] is your brother? // – 150 cm.|boyu nə qədərdir|it asks about height|какого роста
 4 – [How {long/often/far/many}] is the film? // – Two hours.|nə qədər çəkir|it asks about length of time|сколько длится
 4 – [{which/who/whose/how}] do you prefer, tea or juice? // – Tea.|hansı|it offers a choice|который из
@@ -92,7 +92,7 @@ export const GRADE_5 = [
     gaps(
       'whose-is-it',
       rule(
-        'İsimsiz mine, yours, his, hers, ours, theirs işlənir.',
+        'Ardınca isim gəlmirsə, mine, yours, his, hers, ours, theirs işlənir.',
         'With no noun after it, use mine, yours, his, hers, ours or theirs.',
         'Без существительного нужны mine, yours, his, hers, ours, theirs.',
         `

@@ -21,14 +21,14 @@ export const GRADE_6 = [
       rule(
         'Bərabərlik as + sifətin adi forması + as ilə bildirilir.',
         'To show that things are equal, use as + the plain adjective + as.',
-        'Равенство выражает as + прилагательное в обычной форме + as.',
+        'Равенство выражают так: as + прилагательное в обычной форме + as.',
         `
 2 Murad is [as tall] {as/than/that/like} his father.
 3 My bag isn't [as] {heavy/heavier/heaviest/more heavy} [as] yours.
 4 Your phone is [the same] {as/than/that/with} mine.`,
       ),
       rule(
-        'Than ilə müqayisə dərəcəsi işlənir. Onu much gücləndirir, less isə azaldır.',
+        'Than ilə müqayisə dərəcəsi işlənir. Onu much gücləndirir, less isə “daha az” deməkdir.',
         'Than needs a comparative. Much makes it stronger, and less turns it round.',
         'С than нужна сравнительная степень. Much её усиливает, а less значит «менее».',
         `
@@ -56,7 +56,7 @@ export const GRADE_6 = [
       rule(
         'İsmi sifət təsvir edir; look, smell, taste kimi feillərdən sonra da sifət gəlir.',
         'An adjective describes a noun, and also follows look, smell and taste.',
-        'Существительное описывает прилагательное; оно же стоит после look, smell, taste.',
+        'Прилагательное описывает существительное, а также стоит после look, smell, taste.',
         `
 1 He is a {slow/slowly/slowness/slows} [runner].
 2 It was an {easy/easily/easiest/easiness} [test].
@@ -84,7 +84,7 @@ export const GRADE_6 = [
       rule(
         "Proqnoz, vəd və ani qərar will + feilin ilkin forması ilə deyilir. İnkarı won't olur.",
         "Predictions, promises and quick decisions use will + the base verb. The negative is won't.",
-        "Прогноз, обещание и быстрое решение выражает will + начальная форма глагола. Отрицание — won't.",
+        "Прогноз, обещание и быстрое решение выражают так: will + начальная форма глагола. Отрицание — won't.",
         `
 1 I think it {will/is/does/was} rain [tomorrow].
 1 She [will] {be/is/being/to be} twelve next month.
@@ -97,7 +97,7 @@ export const GRADE_6 = [
       rule(
         'Plan və əlaməti görünən hadisə am, is, are + going to + feil ilə deyilir.',
         'Plans, and things we can see coming, use am, is or are + going to + verb.',
-        'Планы и то, что вот-вот случится, выражает am, is, are + going to + глагол.',
+        'Планы и то, что вот-вот случится, выражают так: am, is, are + going to + глагол.',
         `
 1 We [are] {going/go/will/goes} to visit Lankaran.
 2 Elvin {is/will/are/does} [going to] buy a bike.
@@ -172,7 +172,7 @@ export const GRADE_6 = [
 3 prize|mükafat|приз|Something that you get for coming first.
 4 wrestling|güləş|борьба|A sport where you throw the other person onto a mat.
 4 helmet|dəbilqə|шлем|It protects your head.
-5 referee|idman hakimi|судья|The person who makes players follow the rules.
+5 referee|idman hakimi|судья|The neutral person who judges a match.
 5 spectator|tamaşaçı|зритель|A person who comes only to watch.`,
     ),
   ),
@@ -189,7 +189,7 @@ export const GRADE_6 = [
       rule(
         'Keçmişin müəyyən anında davam edən hərəkət was, were + -ing ilə deyilir.',
         'An action in progress at a past moment takes was or were + -ing.',
-        'Действие, длившееся в момент прошлого, выражает was, were + -ing.',
+        'Действие, длившееся в момент прошлого, выражают так: was, were + -ing.',
         `
 1 [At six yesterday] I {was/were/am/did} reading.
 1 They [were] {playing/play/played/plays} outside.
@@ -268,7 +268,7 @@ export const GRADE_6 = [
 2 Baku is {the} [capital of Azerbaijan].
 2 It was {the} [best] day of my life.
 3 We swam in {the} [Caspian Sea].
-3 They live on {the} [top] floor.
+3 They live on {the} [top] floor of our building.
 4 {the} [Kura] flows through Mingachevir.`,
         'the/a/an/any',
       ),

@@ -48,7 +48,7 @@ export const GRADE_7 = [
         'These adverbs often go with the present perfect.',
         'Эти наречия часто стоят с Present Perfect.',
         `
-2 Have you [{ever/yet/since/ago}] been to London?|heç|at any time|когда-нибудь
+2 Have you [{ever/still/last/ago}] been to London?|heç|at any time|когда-нибудь
 2 I haven't finished [{yet/just/ago/never}].|hələ|up to now|ещё
 3 I have [{never/ever/yet/ago}] eaten sushi, but I want to try it.|heç vaxt|at no time|никогда
 3 The floor is wet because Dad has [{just/yet/ever/ago}] washed it.|indicə|a moment ago|только что
@@ -156,9 +156,9 @@ export const GRADE_7 = [
 2 – [How do I {get/reach/arrive/find} to] the station? // – Take the bus.|necə gedə bilərəm|it asks the way|как добраться до
 2 – Should I turn here? // – No, [go {straight/strong/flat/even} ahead].|düz gedin|do not turn|идите прямо
 2 – Did you drive? // – No, we came [{on/with/in/at} foot].|piyada|by walking|пешком
-3 – [How long does it {take/need/go/spend}]? // – About an hour.|nə qədər vaxt aparır|it asks about the time needed|сколько это занимает
+3 – [How long does it {take/make/pass/spend}]? // – About an hour.|nə qədər vaxt aparır|it asks about the time needed|сколько это занимает
 3 – Why are you late? // – I [{missed/lost/failed/dropped} the bus].|avtobusa gecikdim|came after it had left|опоздал на автобус
-3 – [{shall/are/does/am} we] go by train? // – Good idea!|gəlin, edək|it makes a suggestion|давай
+3 – [{shall/are/does/am} we] go by train? // – Good idea!|gəlin edək|it makes a suggestion|давай
 4 – [How {about/for/if/to}] visiting the castle? // – Great!|necə olar|it makes a suggestion|как насчёт
 4 – I'd like to [{book/write/spell/sign} a room]. // – For how many nights?|otaq bron etmək|reserve a room|забронировать номер
 4 – Is this seat [{taken/given/done/put}]? // – No, it's free.|tutulub|being used by someone|занято
@@ -170,7 +170,7 @@ export const GRADE_7 = [
     2,
     'conditions-and-tags',
     [
-      'Şərt cümlələri və qısa suallar',
+      'Şərt cümlələri və ayırıcı suallar',
       'If-sentences and question tags',
       'Условия и разделительные вопросы',
     ],
@@ -184,14 +184,14 @@ export const GRADE_7 = [
 1 [If] it {rains/will rain/rain/rained}, we will stay at home.
 2 [If] you {study/will study/studies/studied} hard, you will pass.
 2 I will call you [when] I {get/will get/got/getting} home.
-3 If she {doesn't/won't/don't/isn't} [hurry], she will be late.
+3 If she {doesn't/hasn't/don't/isn't} [hurry], she will be late.
 4 We will start [as soon as] Murad {arrives/will arrive/arrive/arrived}.
 5 You won't get in [unless] you {have/don't have/will have/won't have} a ticket.`,
       ),
       rule(
         'Real şərtin gələcəkdəki nəticəsi will ilə deyilir.',
         'The future result of a real condition takes will.',
-        'Будущий результат реального условия выражает will.',
+        'Будущий результат реального условия выражают через will.',
         `
 1 [If I have] time tomorrow, I {will help/helped/helping/would helped} you.
 2 [If we leave] now, we {won't/didn't/aren't/haven't} miss the train.
@@ -217,7 +217,7 @@ export const GRADE_7 = [
     gaps(
       'question-tags',
       rule(
-        'Qısa sualda köməkçi feil təkrarlanır: təsdiqdən sonra inkarda, inkardan sonra təsdiqdə.',
+        'Ayırıcı sualda köməkçi feil təkrarlanır: təsdiqdən sonra inkarda, inkardan sonra təsdiqdə.',
         'A tag repeats the helping verb: negative after a positive sentence, and positive after a negative one.',
         'В «хвостике» повторяется вспомогательный глагол: после утверждения — с отрицанием, после отрицания — без него.',
         `
@@ -267,7 +267,7 @@ export const GRADE_7 = [
       rule(
         'İsmin əlamətini sifət bildirir: -y, -ful, -ous “olan”, -less isə “olmayan” mənası verir.',
         'Adjectives describe nouns: -y, -ful and -ous mean having something, and -less means without it.',
-        'Признак выражает прилагательное: -y, -ful, -ous значат «с чем-то», -less — «без».',
+        'Прилагательное называет признак: -y, -ful, -ous значат «с чем-то», -less — «без».',
         `
 1 It is a warm and {sunny/sun/sunned/sunning} [day].
 2 Be {careful/careless/care/carefully}! [The floor is wet].
@@ -278,7 +278,7 @@ export const GRADE_7 = [
       rule(
         'Un-, im-, in-, dis- ön şəkilçiləri əks məna yaradır; hər sözün öz şəkilçisi var.',
         'The prefixes un-, im-, in- and dis- make opposites; each word has its own.',
-        'Приставки un-, im-, in-, dis- дают обратное значение; у каждого слова своя.',
+        'Приставки un-, im-, in-, dis- дают противоположное значение; у каждого слова своя.',
         `
 2 He is [not happy]. He is {unhappy/dishappy/inhappy/imhappy}.
 3 It is [not possible]. It is {impossible/unpossible/dispossible/inpossible}.

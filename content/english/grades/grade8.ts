@@ -4,7 +4,7 @@ export const GRADE_8 = [
   topic(
     1,
     'past-and-perfect',
-    ['Keçmiş və bitmiş zamanlar', 'Past and perfect tenses', 'Прошедшие и совершённые времена'],
+    ['Keçmiş və bitmiş zamanlar', 'Past and perfect tenses', 'Прошедшие и перфектные времена'],
     gaps(
       'perfect-or-past',
       rule(
@@ -51,7 +51,7 @@ export const GRADE_8 = [
       rule(
         'Keçmişdəki hadisədən daha əvvəl baş vermiş hərəkət had + üçüncü forma ilə deyilir.',
         'For an action before another past event, use had + the past participle.',
-        'Действие, случившееся раньше другого в прошлом, выражает had + третья форма.',
+        'Действие, случившееся раньше другого в прошлом, выражают так: had + третья форма.',
         `
 2 [When we arrived], the film {had/has/have/is} already started.
 3 I [couldn't pay] because I {had lost/has lost/had losed/am losing} my wallet.
@@ -74,9 +74,9 @@ export const GRADE_8 = [
     gaps(
       'relative-pronouns',
       rule(
-        'İnsan üçün who, əşya üçün which, yer üçün where, vaxt üçün when, yiyəlik üçün whose işlənir.',
-        'Use who for people, which for things, where for places, when for times and whose for owners.',
-        'Who — о людях, which — о предметах, where — о месте, when — о времени, whose — о владельце.',
+        'İnsan üçün who, əşya üçün which, yer üçün where, vaxt üçün when, yiyəlik üçün whose, səbəb üçün why işlənir. That çox vaxt who və which sözlərini əvəz edir.',
+        'Use who for people, which for things, where for places, when for times, whose for owners and why for reasons. That often replaces who or which.',
+        'Who — о людях, which — о предметах, where — о месте, when — о времени, whose — о владельце, why — о причине. That часто заменяет who и which.',
         `
 1 That is the [girl] {who/which/where/whose} won the prize.
 1 This is the [book] {which/who/where/what} I told you about.
@@ -90,7 +90,7 @@ export const GRADE_8 = [
 4 Sheki is a town {which/where/who/what} [is famous] for its silk.
 4 Tell me the [reason] {why/which/what/whose} you were late.
 5 The museum {which/where/what/when} [we visited] was closed the next day.
-5 It is a [country] {whose/which/where/its} [history] is very long.`,
+5 It is a [country] {whose/which/who's/its} [history] is very long.`,
       ),
     ),
     gaps(
@@ -110,9 +110,9 @@ export const GRADE_8 = [
 4 [My grandmother] lives by {herself/her own/hers/she}.`,
       ),
       rule(
-        'Both “hər ikisi”, neither “ikisindən heç biri”, none “heç biri”, each other “bir-birini” deməkdir.',
-        'Both is the two, neither is not one of two, none is not one of many, and each other works in two directions.',
-        'Both — «оба», neither — «ни один из двух», none — «ни один из многих», each other — «друг друга».',
+        'Both “hər ikisi”, neither “ikisindən heç biri”, none “heç biri”, each other “bir-birini” deməkdir. Either ilə or, neither ilə nor işlənir.',
+        'Both is the two, neither is not one of two, none is not one of many, and each other works in two directions. Either goes with or, and neither with nor.',
+        'Both — «оба», neither — «ни один из двух», none — «ни один из многих», each other — «друг друга». С either нужно or, с neither — nor.',
         `
 3 I have [two] brothers, and {both/every/each one/either} are students.
 3 Leyla calls Nigar, and Nigar calls Leyla. They call {each other/themselves/herself/one other}.
@@ -261,7 +261,7 @@ export const GRADE_8 = [
 1 [You haven't eaten all day]. You {must/can't/mustn't/needn't} be hungry.
 1 Take an umbrella. It {might/can't/has/is} rain, [who knows]?
 2 That {can't/must/should/has to} be Rauf. [He is in London] this week.
-2 [I'm not sure] where she is. She {may/can't/has/ought} be at the library.
+2 [I'm not sure] where she is. She {may/maybe/has/ought} be at the library.
 2 He [might] {know/knows/to know/knowing} the answer.
 3 [They own three hotels]. They {must/can't/mustn't/needn't} be rich.
 3 [You have just had lunch]. You {can't/must/have to/ought} be hungry already!

@@ -17,9 +17,9 @@ export const GRADE_9 = [
     rewordings(
       'reported-statements',
       rule(
-        'Keçmişdə deyilən söz çatdırılanda zaman bir pillə geri çəkilir: am → was, will → would, can → could, did və have done → had done.',
-        'When we report past words, the tense steps back: am → was, will → would, can → could, did and have done → had done.',
-        'При передаче сказанного в прошлом время сдвигается назад: am → was, will → would, can → could, did и have done → had done.',
+        'Keçmişdə deyilən söz çatdırılanda zaman bir pillə geri çəkilir: am → was, will → would, can → could, must → had to, did və have done → had done.',
+        'When we report past words, the tense steps back: am → was, will → would, can → could, must → had to, did and have done → had done.',
+        'При передаче сказанного в прошлом время сдвигается назад: am → was, will → would, can → could, must → had to, did и have done → had done.',
         `
 1 “I [am] tired.” // He said that he {was/be/am/has} tired.
 1 “I [will] call.” // She said that she {would/had/was/did} call.
@@ -85,7 +85,7 @@ export const GRADE_9 = [
       rule(
         'İndiyə qədər davam edən prosesi have, has + been + -ing bildirir.',
         'Have or has + been + -ing shows an activity going on up to now.',
-        'Процесс, длящийся до настоящего момента, выражает have, has + been + -ing.',
+        'Процесс, длящийся до настоящего момента, выражают так: have, has + been + -ing.',
         `
 1 I [have been] {waiting/wait/waits/to wait} for an hour.
 1 It [has] {been/being/be/was} snowing since morning.
@@ -107,7 +107,7 @@ export const GRADE_9 = [
       rule(
         'Keçmişdəki ana qədər davam etmiş proses had been + -ing ilə deyilir.',
         'Had been + -ing shows an activity going on up to a past moment.',
-        'Процесс, длившийся до момента в прошлом, выражает had been + -ing.',
+        'Процесс, длившийся до момента в прошлом, выражают так: had been + -ing.',
         `
 2 He [was] tired because he [had] been {running/run/ran/runs}.
 5 We {had been/have been/are/has been} driving for hours [when the car broke down].
@@ -119,7 +119,7 @@ export const GRADE_9 = [
       rule(
         'Gələcəyin müəyyən anında davam edəcək hərəkət will be + -ing ilə deyilir.',
         'Will be + -ing shows an action in progress at a future moment.',
-        'Действие, которое будет длиться в момент будущего, выражает will be + -ing.',
+        'Действие, которое будет длиться в момент будущего, выражают так: will be + -ing.',
         `
 1 [This time tomorrow] I will be {flying/fly/flew/flies} to Ankara.
 2 Don't call [at eight]. We will {be having/having/be had/to have} dinner.
@@ -129,7 +129,7 @@ export const GRADE_9 = [
       rule(
         'Gələcəkdəki ana qədər bitəcək hərəkət will have + üçüncü forma ilə deyilir.',
         'Will have + the past participle shows an action complete by a future moment.',
-        'Действие, которое завершится к моменту будущего, выражает will have + третья форма.',
+        'Действие, которое завершится к моменту будущего, выражают так: will have + третья форма.',
         `
 2 [By Friday] I will have {finished/finish/finishing/finishes} the report.
 3 [By next June] she {will have/has/had/will has} left school.
@@ -140,12 +140,18 @@ export const GRADE_9 = [
       rule(
         'Cədvəl Present Simple, razılaşdırılmış plan Present Continuous, çox yaxın hadisə be about to ilə deyilir.',
         'Timetables take the present simple, arrangements the present continuous, and the very near future be about to.',
-        'Расписание выражает Present Simple, договорённость — Present Continuous, ближайшее событие — be about to.',
+        'Для расписания нужен Present Simple, для договорённости — Present Continuous, для ближайшего события — be about to.',
         `
 1 [The train] {leaves/leave/leaving/left} at six tomorrow.
 2 I {am meeting/meeting/met/have met} Sevda [tomorrow]; it is all arranged.
 3 Sit down. The show is {about/near/soon/close} [to start].
-3 [Are you] {doing/do/done/will do} anything tonight?
+3 [Are you] {doing/do/done/will do} anything tonight?`,
+      ),
+      rule(
+        'Keçmişdə qurulmuş, amma baş tutmamış plan was, were + going to ilə deyilir.',
+        'Was or were + going to shows a past plan that did not happen.',
+        'О несбывшемся плане в прошлом говорят с помощью was, were + going to.',
+        `
 4 I [was] {going/gone/will/go} to call you, but I forgot.`,
       ),
     ),
@@ -166,7 +172,7 @@ export const GRADE_9 = [
 3 employer|işəgötürən|работодатель|A person or firm that hires people.
 3 unemployed|işsiz|безработный|Without a job but looking for one.
 3 deadline|son tarix|крайний срок|The time by which work must be done.
-4 scholarship|təqaüd (tələbə üçün)|стипендия|Money given to a student to pay for studies.
+4 scholarship|tələbə təqaüdü|стипендия|Money given to a student to pay for studies.
 4 promotion|vəzifədə yüksəliş|повышение|A move to a higher job.
 5 resign|istefa vermək|уволиться|To give up your job by choice.
 5 apprentice|usta şagirdi|подмастерье|A beginner who learns a trade from a master.`,
@@ -178,7 +184,7 @@ export const GRADE_9 = [
 1 Just [{do/make/take/put} your best].|əlindən gələni etmək|try as hard as you can|сделать всё возможное
 1 Let's [{take/do/put/go} a break].|fasilə etmək|rest for a while|сделать перерыв
 2 Please [{pay/put/make/do} attention].|diqqət etmək|listen carefully|обратить внимание
-2 You must [{make/do/put/give} a decision] today.|qərar vermək|decide|принять решение
+2 You must [{make/do/put/set} a decision] today.|qərar vermək|decide|принять решение
 2 Could you [{do/make/give/take} me a favour]?|mənə yaxşılıq etmək|help me|оказать мне услугу
 3 She is [{making/doing/taking/getting} progress] in physics.|irəliləmək|improving|делать успехи
 3 He will [apply {for/on/at/with} a job] in a bank.|işə müraciət etmək|ask formally for work|подать заявление на работу
@@ -234,7 +240,7 @@ export const GRADE_9 = [
       rule(
         'Keçmişə görə təəssüf wish + had + üçüncü forma ilə bildirilir.',
         'For a regret about the past, use wish + had + participle.',
-        'Сожаление о прошлом выражает wish + had + третья форма.',
+        'Сожаление о прошлом выражают так: wish + had + третья форма.',
         `
 2 [I failed]. I wish I had {studied/study/studying/studies} more.
 3 [I missed the party]. I wish I {had gone/go/have gone/would go}.
