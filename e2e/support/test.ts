@@ -14,6 +14,7 @@ interface Fixtures {
 export const test = base.extend<Fixtures, { standInUrl: string }>({
   // One server for each worker, since tests move its clock.
   standInUrl: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it
     async ({}, provide) => {
       const standIn = await startStandIn();
       await provide(standIn.url);

@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { browserTextScale } from './browserTextScale';
 import { typeScale, type TextVariant } from './metrics';
@@ -9,7 +10,15 @@ export * from './metrics';
 export * from './palette';
 export * from './typeface';
 
-export const useScheme = () => (useColorScheme() === 'dark' ? 'dark' : 'light');
+function watchScheme(onChange: () => void) {
+  const watch = Appearance.addChangeListener(onChange);
+  return () => watch.remove();
+}
+
+const readScheme = () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
+
+/** On the web, useColorScheme subscribes anew at each render and can miss the change. */
+export const useScheme = () => useSyncExternalStore(watchScheme, readScheme);
 
 export const usePalette = (): Palette => palettes[useScheme()];
 

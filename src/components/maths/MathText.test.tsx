@@ -1,0 +1,48 @@
+import { render, screen, within } from '@testing-library/react-native';
+
+import { i18n } from '@/i18n';
+import { typeset } from '@/services/maths/typeset';
+
+import { MathText } from './MathText';
+
+const HIDDEN = { includeHiddenElements: true };
+const wordsOf = (text, width = 40) =>
+  typeset(text, width)[0].words.map((word) => word.text.replaceAll('\u00a0', ' '));
+
+test('a fraction is stacked in native views, inside a root', () => {
+  render(<MathText text={'$\\sqrt{\\frac{3}{4}}$'} />);
+  const fraction = within(screen.getByTestId('root', HIDDEN)).getByTestId('fraction', HIDDEN);
+  const parts = within(fraction).getAllByText(/\d/, HIDDEN);
+  expect(parts.map((part) => part.props.children)).toEqual(['3', '4']);
+});
+
+test.each([
+  ['en', '$\\frac{x+1}{2} - x^2$', 'fraction x plus 1 over 2 minus x squared'],
+  ['en', '$\\sqrt{x+1} + 2^{n}$', 'square root of x plus 1, end of root, plus 2 to the power n'],
+  ['ru', 'Найди $\\log_2 8$.', 'Найди логарифм по основанию 2, 8.'],
+  ['az', '$-5 - 2\\frac{1}{3}$', 'mənfi 5 çıx 2 tam kəsr 1 bölünsün 3'],
+])('in %s, %s is spoken', async (language, text, spoken) => {
+  await i18n.changeLanguage(language);
+  render(<MathText text={text} />);
+  expect(screen.getByLabelText(spoken)).toBeTruthy();
+});
+
+test('a program stays on the left and keeps its indentation', () => {
+  render(<MathText centered text={'if x:\n    print(x)'} />);
+  expect(screen.getByText('if x:')).toHaveStyle({ textAlign: 'left', paddingLeft: 0 });
+  expect(screen.getByText('print(x)').props.style.paddingLeft).toBeGreaterThan(0);
+});
+
+test.each([
+  ['$-3-(-2)=x$', '−3 − (−2) = x'],
+  ['$|-3|-|x|$', '|−3| − |x|'],
+  ['$2\\sin x+\\cos(x)$', '2 sin x + cos(x)'],
+  ['$(1;-2)$', '(1; −2)'],
+])('%s is spaced as %s', (text, spaced) => {
+  expect(wordsOf(text)).toEqual([spaced]);
+});
+
+test('a formula keeps its full stop, and breaks after a sign only when it must', () => {
+  expect(wordsOf('So $100+200=300$.')).toEqual(['So', '100 + 200 = 300.']);
+  expect(wordsOf('So $100+200=300$.', 6)).toEqual(['So', '100 +', '200 =', '300.']);
+});
