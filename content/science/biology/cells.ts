@@ -28,7 +28,7 @@ export const ORGANELLES = [
   ...roles(
     'organelles',
     2,
-    'Hüceyrənin hansı quruluşu {1}? | Which cell structure {1}? | Какая структура клетки {1}?',
+    'Hüceyrənin hansı strukturu {1}? | Which cell structure {1}? | Какая структура клетки {1}?',
     `
 ribosom | the ribosome | рибосома
 aminturşuları zəncirə birləşdirir | links amino acids into a chain | соединяет аминокислоты в цепь
@@ -61,6 +61,7 @@ Onun üzərində ribosom yoxdur. | It carries no ribosomes. | На ней нет
   ),
   ...puzzles(
     'cell-puzzles',
+    5,
     `
 Eritrositi distillə suyuna saldılar. Nə baş verər? | A red blood cell is put in distilled water. What happens? | Эритроцит поместили в дистиллированную воду. Что произойдёт?
 şişib partlayar; büzüşər; dəyişməz; ikiyə bölünər | it swells and bursts; it shrinks and wrinkles; it stays the same; it divides in two | он набухнет и лопнет; он сморщится; он не изменится; он разделится надвое
@@ -69,6 +70,19 @@ Su osmosla duzun çox olduğu tərəfə, hüceyrəyə keçir, onu saxlayan divar
 Qaynadılmış tüpürcək nişastanı niyə parçalamır? | Why does boiled saliva fail to break down starch? | Почему прокипячённая слюна не расщепляет крахмал?
 ferment formasını itirib; ferment buxarlanıb; ferment şəkərə çevrilib; ferment çox fəallaşıb | the enzyme lost its shape; the enzyme evaporated; the enzyme turned into sugar; the enzyme became too active | фермент потерял форму; фермент испарился; фермент стал сахаром; фермент стал слишком активным
 İsti zülalı denaturasiya edir və fəal mərkəz artıq nişastaya uyğun gəlmir. | Heat denatures the protein, so its active site no longer fits starch. | Нагрев денатурирует белок, и активный центр уже не подходит к крахмалу.
+
+Hüceyrə zülal ifraz edir. Nişanlanmış aminturşu hansı yolu keçir? (EŞ — endoplazmatik şəbəkə) | A cell secretes a protein. Which route does a labelled amino acid take? (ER: endoplasmic reticulum) | Клетка выделяет белок. Какой путь пройдёт меченая аминокислота? (ЭПС — эндоплазматическая сеть)
+EŞ → Holci → qovuqcuq; Holci → EŞ → qovuqcuq; nüvə → Holci → EŞ; lizosom → EŞ → Holci | ER → Golgi → vesicle; Golgi → ER → vesicle; nucleus → Golgi → ER; lysosome → ER → Golgi | ЭПС → Гольджи → пузырёк; Гольджи → ЭПС → пузырёк; ядро → Гольджи → ЭПС; лизосома → ЭПС → Гольджи
+Zülal dənəvər şəbəkənin ribosomlarında qurulur, Holci kompleksində qablaşdırılır və qovuqcuqla çıxarılır. | The protein is built on ribosomes of the rough ER, packed in the Golgi apparatus and sent out in a vesicle. | Белок строится на рибосомах шероховатой ЭПС, упаковывается в аппарате Гольджи и выводится в пузырьке.
+`,
+  ),
+  ...puzzles(
+    'transport-puzzles',
+    4,
+    `
+Zəhər hüceyrədə ATF sintezini dayandırdı. Hansı proses dayanacaq? | A poison stops a cell from making ATP. Which process will stop? | Яд остановил в клетке синтез АТФ. Какой процесс прекратится?
+ionların fəal daşınması; suyun osmosla keçməsi; oksigenin diffuziyası; karbon qazının diffuziyası | active transport of ions; osmosis of water; diffusion of oxygen; diffusion of carbon dioxide | активный перенос ионов; осмос воды; диффузия кислорода; диффузия углекислого газа
+Maddəni qatılığı çox olan tərəfə keçirmək enerji tələb edir. Diffuziya və osmos öz-özünə gedir. | Moving a substance towards its higher concentration takes energy. Diffusion and osmosis run by themselves. | Перенос вещества туда, где его больше, требует энергии. Диффузия и осмос идут сами.
 `,
   ),
 ];
@@ -101,6 +115,28 @@ O, komplementarlıqla lazımi aminturşunu yerinə gətirir. | By base pairing i
 denaturasiya | denaturation | денатурация
 zülalın təbii formasını itirməsi | a protein’s loss of its natural shape | утрата белком природной формы
 Yumurta ağı bişəndə belə olur. | It happens to egg white when it is cooked. | Так происходит с яичным белком при варке.
+`,
+  ),
+  ...puzzles(
+    'gene-puzzles',
+    5,
+    `
+Genin kodlaşdıran hissəsinin əvvəlində hansı mutasiya zülalı adətən daha çox dəyişir? | Near the start of a gene’s coding part, which mutation usually changes the protein most? | Какая мутация в начале кодирующей части гена обычно сильнее всего меняет белок?
+bir nukleotidin itməsi; bir kodonun itməsi; bir nukleotidin əvəzlənməsi; bir kodonun artırılması | losing one base; losing one codon; swapping one base; adding one codon | потеря нуклеотида; потеря кодона; замена нуклеотида; вставка кодона
+Bir nukleotid itəndə oxunma çərçivəsi sürüşür və sonrakı bütün kodonlar dəyişir. | Losing one base shifts the reading frame, so every later codon is misread. | Потеря одного нуклеотида сдвигает рамку считывания, и меняются все следующие кодоны.
+
+Hər iki zənciri nişanlanmış bir DNT molekulu nişansız mühitdə üç dəfə ikiləşdi. Neçə molekulda nişan var? | One DNA molecule with both strands labelled is copied in three rounds with unlabelled bases. How many molecules carry the label? | Молекула ДНК с двумя мечеными цепями трижды удвоилась в среде без метки. Сколько молекул несут метку?
+2; 1; 4; 8
+Hər köhnə zəncir bütöv qalır və bir molekula düşür. Səkkiz molekuldan yalnız ikisində köhnə zəncir var. | Each old strand stays whole and ends up in one molecule. Only two of the eight have an old strand. | Каждая старая цепь остаётся целой и попадает в одну молекулу. Из восьми молекул она есть лишь в двух.
+`,
+  ),
+  ...puzzles(
+    'gene-clues',
+    4,
+    `
+Bir insanın neyronu ilə dəri hüceyrəsi niyə fərqlidir? | Why do one person’s neurons and skin cells differ? | Почему нейрон и клетка кожи одного человека различаются?
+fərqli genlər işləyir; genetik kodları fərqlidir; xromosom sayı fərqlidir; neyronda DNT yoxdur | different genes are active; their genetic codes differ; chromosome numbers differ; neurons have no DNA | работают разные гены; у них разный генетический код; у них разное число хромосом; в нейроне нет ДНК
+Onların DNT-si eynidir, amma hər hüceyrə genlərin yalnız özünə lazım olan hissəsini oxuyur. | They hold the same DNA, but each kind of cell reads only the genes that it needs. | ДНК у них одинакова, но каждая клетка считывает только нужные ей гены.
 `,
   ),
 ];
@@ -163,7 +199,7 @@ export const METABOLISM = [
     'Hansı proses {1}? | Which process {1}? | Какой процесс {1}?',
     `
 qlikoliz | glycolysis | гликолиз
-son məhsul kimi piruvat verir | has pyruvate as its end product | имеет конечным продуктом пируват
+son məhsul kimi piruvat verir | has pyruvate as its end product | заканчивается образованием пирувата
 O, qlükozanı sitoplazmada oksigensiz parçalayır. | It splits glucose in the cytoplasm without oxygen. | Он расщепляет глюкозу в цитоплазме без кислорода.
 
 suyun fotolizi | photolysis of water | фотолиз воды
@@ -181,6 +217,15 @@ Bu zaman ayrılan karbon qazı xəmiri qaldırır. | The carbon dioxide given of
 xemosintez | chemosynthesis | хемосинтез
 mineralların oksidləşmə enerjisini işlədir | runs on the oxidation of minerals | использует энергию окисления минералов
 Bəzi bakteriyalar belə işıqsız qidalanır. | Some bacteria feed this way without light. | Так некоторые бактерии питаются без света.
+`,
+  ),
+  ...puzzles(
+    'metabolism-puzzles',
+    5,
+    `
+Bitkiyə oksigen atomları nişanlanmış su verdilər. Nişan əvvəlcə fotosintezin hansı məhsulunda görünəcək? | A plant is given water with labelled oxygen atoms. In which product of photosynthesis does the label first appear? | Растению дали воду с мечеными атомами кислорода. В каком продукте фотосинтеза метка появится сначала?
+oksigen qazında; qlükozada; nişastada; saxarozada | oxygen gas; glucose; starch; sucrose | в кислороде; в глюкозе; в крахмале; в сахарозе
+Ayrılan oksigen suyun fotolizindən yaranır. Şəkərdəki oksigen isə karbon qazından gəlir. | The oxygen given off comes from splitting water. The oxygen in sugar comes from carbon dioxide. | Выделяемый кислород образуется при фотолизе воды. А кислород сахаров берётся из углекислого газа.
 `,
   ),
 ];

@@ -36,6 +36,7 @@ Yumşaq buğdada altı dəst var. | Bread wheat has six sets. | У мягкой 
   ),
   ...puzzles(
     'genetics-puzzles',
+    5,
     `
 Ana hemofiliya geninin daşıyıcısıdır, ata sağlamdır. Oğulun xəstə olma ehtimalı nə qədərdir? | A mother is a carrier of haemophilia and the father is healthy. What is the chance that a son has it? | Мать — носительница гемофилии, отец здоров. Какова вероятность, что сын болен?
 50%; 25%; 0%; 100%
@@ -44,6 +45,23 @@ Oğul yeganə X xromosomunu anadan alır, ananın iki X xromosomundan birində i
 Ananın qan qrupu O (I), atanınkı AB (IV) olarsa, uşaqda hansı qruplar ola bilər? | A mother has blood group O and the father has AB. Which groups can their child have? | У матери группа крови O (I), у отца — AB (IV). Какие группы возможны у ребёнка?
 A və ya B; O və ya AB; yalnız AB; A, B və ya O | A or B; O or AB; only AB; A, B or O | A или B; O или AB; только AB; A, B или O
 Ana resessiv O allelini, ata isə A və ya B allelini verir. | The mother gives a recessive O allele, and the father gives A or B. | Мать передаёт рецессивный аллель O, а отец — A или B.
+
+Sağlam valideynlərin qızı bir genlə müəyyən olunan irsi xəstəliklə doğulub (yeni mutasiya yoxdur). Xəstəlik necə keçir? | Two healthy parents have a daughter with a single-gene disorder, with no new mutation. How is it inherited? | У здоровых родителей дочь с моногенной болезнью, новой мутации нет. Как болезнь наследуется?
+autosom-resessiv; autosom-dominant; X ilə ilişikli resessiv; Y ilə ilişikli | autosomal recessive; autosomal dominant; X-linked recessive; Y-linked | аутосомно-рецессивно; аутосомно-доминантно; рецессивно, через X; через Y-хромосому
+Valideynlər sağlamdır, deməli, allel resessivdir. O, X xromosomunda olsaydı, qızın atası da xəstə olardı. | Healthy parents mean that the allele is recessive. If it were on the X chromosome, her father would be ill too. | Родители здоровы, значит, аллель рецессивный. Будь он в X-хромосоме, болел бы и отец.
+
+Aa × Aa nikahından doğulan uşaqda dominant əlamət var. Onun heteroziqot olma ehtimalı nə qədərdir? | A child of Aa × Aa parents shows the dominant trait. What is the chance that the child is Aa? | У ребёнка от брака Aa × Aa доминантный признак. Какова вероятность, что он гетерозиготен?
+$\\frac{2}{3}$; $\\frac{1}{2}$; $\\frac{3}{4}$; $\\frac{1}{3}$
+aa istisna olunur. Qalan üç bərabər ehtimallı haldan (AA, Aa, Aa) ikisi heteroziqotdur. | The child cannot be aa. Of the three equally likely cases left (AA, Aa, Aa), two are heterozygous. | Вариант aa исключён. Из трёх оставшихся равновероятных (AA, Aa, Aa) два гетерозиготны.
+`,
+  ),
+  ...puzzles(
+    'cross-clues',
+    4,
+    `
+Dominant əlamətli bitkinin AA, yoxsa Aa olduğunu bilmək üçün onu nə ilə çarpazlaşdırmaq ən yaxşıdır? | A plant shows a dominant trait. Which partner best reveals whether it is AA or Aa? | У растения доминантный признак. С кем его лучше скрестить, чтобы отличить AA от Aa?
+resessiv homoziqotla; dominant homoziqotla; heteroziqotla; istənilən bitki ilə | a recessive homozygote; a dominant homozygote; a heterozygote; any plant of that species | с рецессивной гомозиготой; с доминантной гомозиготой; с гетерозиготой; с любым растением этого вида
+Resessiv tərəf heç nəyi gizlətmir: bitki Aa olarsa, nəslin yarısında resessiv əlamət üzə çıxır. | A recessive partner hides nothing: if the plant is Aa, half the offspring show the recessive trait. | Рецессивный партнёр ничего не маскирует: если растение Aa, рецессивный признак будет у половины потомков.
 `,
   ),
 ];
@@ -93,6 +111,7 @@ Onu mühit yaradır, genlər dəyişmir. | The environment causes it, and the ge
   ),
   ...puzzles(
     'evolution-puzzles',
+    5,
     `
 Hansı orqan yarasanın qanadına homolojidir? | Which is homologous to a bat’s wing? | Какой орган гомологичен крылу летучей мыши?
 balinanın üzgəci; kəpənəyin qanadı; arının qanadı; xərçəngin qısqacı | a whale’s flipper; a butterfly’s wing; a bee’s wing; a crab’s claw | ласт кита; крыло бабочки; крыло пчелы; клешня краба
@@ -101,6 +120,19 @@ Homoloji orqanların mənşəyi eynidir: ikisi də məməlinin ön ətrafıdır.
 Bakteriya populyasiyası antibiotikə necə davamlı olur? | How does a population of bacteria become resistant to an antibiotic? | Как популяция бактерий становится устойчивой к антибиотику?
 davamlı mutantlar sağ qalır; hər hüceyrə dərmana alışır; onlar anticisim yaradır; onlar virusa çevrilir | resistant mutants survive; each cell gets used to the drug; they make antibodies; they turn into viruses | выживают устойчивые мутанты; каждая клетка привыкает к яду; они образуют антитела; они становятся вирусами
 Dərman həssas hüceyrələri öldürür, təsadüfən davamlı olanlar isə çoxalır. | The drug kills sensitive cells, and those that happen to be resistant multiply. | Лекарство убивает чувствительные клетки, а случайно устойчивые размножаются.
+
+Zərərli resessiv allel populyasiyadan niyə çox gec yox olur? | Why does a harmful recessive allele vanish so slowly from a population? | Почему вредный рецессивный аллель так медленно исчезает из популяции?
+heteroziqotlarda gizlənir; tədricən dominant olur; qametlərə daha çox düşür; orqanizmlər ona alışır | it hides in heterozygotes; it slowly turns dominant; it enters gametes more often; bodies get used to it | он скрыт в гетерозиготах; он становится доминантным; он чаще попадает в гаметы; организмы привыкают к нему
+Seçmə fenotipə təsir edir. Nadir allelin surətlərinin çoxu isə sağlam daşıyıcılardadır. | Selection acts on the phenotype, and most copies of a rare allele are in healthy carriers. | Отбор действует на фенотип, а большинство копий редкого аллеля — у здоровых носителей.
+`,
+  ),
+  ...puzzles(
+    'evolution-clues',
+    4,
+    `
+Fırtına adaya təsadüfən bir neçə quş gətirdi. Onlarda allel tezlikləri materikdəkindən fərqlidir. Səbəb nədir? | A storm blows a few birds to an island by chance. From the start, their allele frequencies differ from the mainland’s. Why? | Буря случайно занесла на остров несколько птиц. Частоты аллелей у них сразу иные, чем на материке. В чём причина?
+genlərin dreyfi; təbii seçmə; konvergensiya; mimikriya | genetic drift; natural selection; convergence; mimicry | дрейф генов; естественный отбор; конвергенция; мимикрия
+Kiçik təsadüfi qrup bütün populyasiyanı dəqiq təmsil etmir. Buna bani effekti deyilir. | A small chance sample does not mirror the whole population. This is the founder effect. | Малая случайная выборка не повторяет всю популяцию. Это эффект основателя.
 `,
   ),
 ];
@@ -125,6 +157,15 @@ Bir növ digərini öldürüb yeyir. | One kills and eats the other. | Один 
 Rəqabət | Competition | Конкуренция
 buğda və alaq otu; bir otlaqda qoyun və ceyran; sıx meşədə şam və küknar | wheat and weeds; sheep and gazelle on one pasture; pine and spruce in a dense wood | пшеница и сорняк; овца и джейран на одном лугу; сосна и ель в густом лесу
 Hər ikisinə eyni məhdud ehtiyat lazımdır. | Both need the same limited resource. | Обоим нужен один и тот же ограниченный ресурс.
+`,
+  ),
+  ...puzzles(
+    'ecology-puzzles',
+    4,
+    `
+Gölə orqanizmdən xaric olunmayan zəhər düşüb. Onun qatılığı kimdə ən yüksək olacaq? | A poison that bodies cannot get rid of enters a lake. In which will it be most concentrated? | В озеро попал яд, который не выводится из организма. У кого его концентрация будет наибольшей?
+balıqyeyən quşlarda; yosunlarda; yosunyeyən xərçəngciklərdə; xırda balıqlarda | fish-eating birds; algae; algae-eating water fleas; small fish | у рыбоядных птиц; у водорослей; у растительноядных рачков; у мелких рыб
+Hər həlqə əvvəlkindən çoxlu yeyir və zəhəri özündə saxlayır, ona görə zəncirin sonunda o, ən çox olur. | Each link eats a great deal of the one before and keeps the poison, so it peaks at the end of the chain. | Каждое звено съедает много пищи и удерживает яд, поэтому в конце цепи его больше всего.
 `,
   ),
 ];

@@ -48,6 +48,24 @@ nəfəs alanda yığılıb enir | contracts and flattens as we inhale | сокр
 Döş boşluğu genişlənir və hava içəri dolur. | The chest enlarges and air flows in. | Грудная полость расширяется, и воздух входит.
 `,
   ),
+  ...puzzles(
+    'bone-puzzles',
+    5,
+    `
+Sümüyü turşuda saxladılar və o, asan əyilən oldu. Turşu nəyi həll etdi? | A bone soaked in acid becomes easy to bend. What did the acid dissolve? | Кость выдержали в кислоте, и она стала гибкой. Что растворила кислота?
+mineral duzları; kollagen liflərini; sümük iliyini; qan damarlarını | mineral salts; collagen fibres; bone marrow; blood vessels | минеральные соли; волокна коллагена; костный мозг; кровеносные сосуды
+Sümüyə bərkliyi kalsium duzları, elastikliyi isə zülal verir. Duzlar gedəndə zülal qalır. | Calcium salts make bone hard, and protein makes it flexible. With the salts gone, protein is left. | Твёрдость кости дают соли кальция, а гибкость — белок. Соли ушли, белок остался.
+`,
+  ),
+  ...puzzles(
+    'muscle-puzzles',
+    4,
+    `
+Qolu büküb açmaq üçün niyə ən azı iki əzələ lazımdır? | Why does it take at least two muscles to bend and straighten an arm? | Почему для сгибания и разгибания руки нужны хотя бы две мышцы?
+əzələ yalnız darta bilir; əzələ yalnız itələyə bilir; bir əzələ çox tez yorulur; saiddə iki sümük var | a muscle can only pull; a muscle can only push; one muscle tires too fast; a forearm has two bones | мышца может только тянуть; мышца может только толкать; одна мышца быстро устаёт; в предплечье две кости
+Əzələ yığılaraq dartır, itələyə bilmir. İkibaşlı əzələ qolu bükür, üçbaşlı əzələ açır. | A muscle pulls by shortening and cannot push. The biceps bends the arm, and the triceps straightens it. | Мышца, сокращаясь, тянет, а толкать не может. Бицепс сгибает руку, трицепс разгибает.
+`,
+  ),
 ];
 
 export const CIRCULATION = [
@@ -57,11 +75,11 @@ export const CIRCULATION = [
     ASK.thing,
     `
 eritrosit | a red blood cell | эритроцит
-oksigeni hemoqlobinlə daşıyır | carries oxygen on haemoglobin | переносит кислород гемоглобином
+oksigeni hemoqlobinlə daşıyır | carries oxygen on haemoglobin | переносит кислород с помощью гемоглобина
 Dəmir çatışmayanda hemoqlobin azalır. | Haemoglobin runs low when iron is lacking. | При нехватке железа гемоглобина мало.
 
 leykosit | a white blood cell | лейкоцит
-mikrobları məhv edir | destroys germs | уничтожает микробов
+mikrobları məhv edir | destroys germs | уничтожает микробы
 İltihab zamanı onların sayı artır. | Their number rises during an infection. | При воспалении их становится больше.
 
 trombosit | a platelet | тромбоцит
@@ -96,10 +114,28 @@ Hava yolda isinir və təmizlənir, alveollarda oksigen qana keçir. | Air is wa
   ),
   ...puzzles(
     'blood-puzzles',
+    5,
     `
-Hansı damarda qan oksigenlə kasıbdır? | Which vessel carries oxygen-poor blood? | По какому сосуду течёт бедная кислородом кровь?
+Hansı damardakı qanda oksigen azdır? | Which vessel carries oxygen-poor blood? | По какому сосуду течёт бедная кислородом кровь?
 ağciyər arteriyası; ağciyər venası; aorta; yuxu arteriyası | pulmonary artery; pulmonary vein; aorta; carotid artery | лёгочная артерия; лёгочная вена; аорта; сонная артерия
 Damarı axının istiqamətinə görə adlandırırlar. Bu arteriya qanı oksigen almaq üçün ağciyərə aparır. | Vessels are named by direction of flow. This artery takes blood to the lungs to pick up oxygen. | Сосуды называют по направлению тока. Эта артерия несёт кровь в лёгкие за кислородом.
+
+Sol mədəciyin divarı niyə sağınkından qalındır? | Why is the wall of the left ventricle thicker than that of the right? | Почему стенка левого желудочка толще, чем правого?
+qanı bütün bədənə vurur; qanı ağciyərlərə vurur; hər vurğuda daha çox qan vurur; daha tez-tez yığılır | it pumps to the whole body; it pumps to the lungs; it pumps more blood a beat; it beats more often | он гонит кровь по всему телу; он гонит кровь в лёгкие; он выталкивает больше крови; он сокращается чаще
+Mədəciklər eyni vaxtda eyni həcmdə qan vurur. Amma böyük dövran üçün daha yüksək təzyiq lazımdır. | Both ventricles pump equal volumes together. But the circuit round the body needs a higher pressure. | Желудочки одновременно выталкивают равные объёмы. Но для большого круга нужно большее давление.
+
+Uzun müddət uca dağda yaşayan insanın qanında nə çoxalır? | What increases in the blood of someone who lives high in the mountains for months? | Чего становится больше в крови человека, долго живущего высоко в горах?
+eritrositlər; leykositlər; anticisimlər; qlükoza | red cells; white cells; antibodies; glucose | эритроцитов; лейкоцитов; антител; глюкозы
+Seyrək havada hər nəfəslə az oksigen gəlir. Orqanizm oksigen daşıyıcılarını artırır. | Thin air gives less oxygen in each breath, so the body makes more oxygen carriers. | В разреженном воздухе вдох даёт меньше кислорода, и организм создаёт больше его переносчиков.
+`,
+  ),
+  ...puzzles(
+    'breathing-puzzles',
+    4,
+    `
+Nəfəslə verilən havada hansı qaz ən çoxdur? | Which gas is there most of in the air we breathe out? | Какого газа больше всего в выдыхаемом воздухе?
+azot; karbon qazı; oksigen; su buxarı | nitrogen; carbon dioxide; oxygen; water vapour | азота; углекислого газа; кислорода; водяного пара
+Orqanizm azotu sərf etmir, o yenə havanın təxminən dörddə üçüdür. Karbon qazı isə cəmi 4% olur. | The body does not use nitrogen, so it is still about three quarters of the air. Carbon dioxide is only 4%. | Азот организм не расходует, и его по-прежнему около трёх четвертей. Углекислого газа лишь 4%.
 `,
   ),
 ];
@@ -119,7 +155,7 @@ xlorid turşusu ifraz edir | secretes hydrochloric acid | выделяет со�
 Turş mühitdə pepsin zülalları parçalayır. | In the acid, pepsin breaks down proteins. | В кислой среде пепсин расщепляет белки.
 
 nazik bağırsaq | the small intestine | тонкая кишка
-qida maddələrini xovlarla sorur | absorbs nutrients through villi | всасывает пищу ворсинками
+qida maddələrini xovlarla sorur | absorbs nutrients through villi | всасывает вещества через ворсинки
 Xovlar sorulma səthini xeyli artırır. | Villi give it a huge surface. | Ворсинки сильно увеличивают её поверхность.
 
 yoğun bağırsaq | the large intestine | толстая кишка
@@ -127,7 +163,7 @@ həzm olunmamış qalıqları qatılaşdırır | firms up undigested remains | �
 Orada qalıqlardan su sorulur. | It takes water back from them. | В ней из остатков всасывается вода.
 
 tüpürcək vəzisi | a salivary gland | слюнная железа
-ağıza amilaza ifraz edir | releases amylase into the mouth | выделяет амилазу в рот
+ağız boşluğuna amilaza ifraz edir | releases amylase into the mouth | выделяет амилазу в рот
 Uzun çeynənən çörək buna görə şirin dadır. | That is why well-chewed bread tastes sweet. | Поэтому хлеб, если долго жевать, сладковат.
 
 qida borusu | the oesophagus | пищевод
@@ -207,7 +243,7 @@ tozdan asqırmaq; işıqda bəbəyin daralması; körpənin əmməsi; əli istid
 Onlar anadangəlmədir və hamıda olur. | Everyone has them from birth. | Они врождённые и есть у всех.
 
 Şərti reflekslər | Learned reflexes | Условные рефлексы
-qırmızı işıqda dayanmaq; adını eşidib çevrilmək; limonu görəndə ağzın sulanması; zəngdə sinfə getmək | stopping at a red light; turning at your name; drooling at the sight of lemon; going to class at the bell | остановка на красный свет; поворот на своё имя; слюна при виде лимона; идти в класс по звонку
+qırmızı işıqda dayanmaq; adını eşidib çevrilmək; limonu görəndə ağzın sulanması; zəngdə sinfə getmək | stopping at a red light; turning at your name; drooling at the sight of lemon; going to class at the bell | остановка на красный свет; отклик на своё имя; слюноотделение при виде лимона; возвращение в класс по звонку
 Onlar həyat boyu təkrar nəticəsində qazanılır. | They are gained through repeated experience. | Они приобретаются при повторении в течение жизни.
 `,
   ),
@@ -218,6 +254,15 @@ Onlar həyat boyu təkrar nəticəsində qazanılır. | They are gained through 
 Refleks qövsü | A reflex arc | Рефлекторная дуга
 reseptor; hissi neyron; ara neyron; hərəki neyron; əzələ | receptor; sensory neuron; relay neuron; motor neuron; muscle | рецептор; чувствительный нейрон; вставочный нейрон; двигательный нейрон; мышца
 İmpuls mərkəzi sinir sisteminə gedir, oradan işçi orqana qayıdır. | The impulse goes to the central nervous system and out to the working organ. | Импульс идёт в центральную нервную систему, а оттуда к рабочему органу.
+`,
+  ),
+  ...puzzles(
+    'reflex-puzzles',
+    5,
+    `
+Əlini isti çaydandan ağrını duymamış çəkirsən. Niyə? | You jerk your hand off a hot kettle before you feel pain. Why? | Ты отдёргиваешь руку от горячего чайника раньше, чем чувствуешь боль. Почему?
+əmri onurğa beyni verir; əmri beyin qabığı verir; əzələ sinirsiz işləyir; əmri qandakı hormon gətirir | the spinal cord responds; the cortex responds first; muscles act without nerves; a hormone is released | команду даёт спинной мозг; команду даёт кора мозга; мышца работает без нервов; команду приносит гормон
+Refleks qövsü onurğa beynində qapanır. Ağrı isə siqnal beyin qabığına çatanda duyulur. | The reflex arc turns round in the spinal cord. Pain is felt only when the signal reaches the cortex. | Дуга рефлекса замыкается в спинном мозге. А боль ощущается, лишь когда сигнал дойдёт до коры.
 `,
   ),
 ];
@@ -255,10 +300,24 @@ Susuz qalanda sidik buna görə qatılaşır. | That is why urine is darker when
   ),
   ...puzzles(
     'nerve-puzzles',
+    5,
     `
 Adam ayağına toxunulduğunu hiss edir, amma onu tərpədə bilmir. Nə zədələnmiş ola bilər? | A person can feel a touch on the foot but cannot move it. What may be damaged? | Человек чувствует прикосновение к стопе, но не может ею двигать. Что может быть повреждено?
 hərəki neyronlar; hissi neyronlar; dəri reseptorları; görmə siniri | motor neurons; sensory neurons; skin receptors; the optic nerve | двигательные нейроны; чувствительные нейроны; рецепторы кожи; зрительный нерв
 Siqnal beyinə çatır, deməli, hissi yol sağlamdır. Əmr isə əzələyə çatmır. | The signal reaches the brain, so the sensory path works. The command does not reach the muscle. | Сигнал доходит до мозга, значит, чувствительный путь цел. А команда до мышцы не доходит.
+
+İnsulini niyə adi həb kimi udmurlar, iynə ilə vururlar? | Why is insulin injected rather than swallowed as a plain tablet? | Почему инсулин вводят уколом, а не глотают в обычной таблетке?
+mədə-bağırsaqda həzm olunur; dadı çox acı olur; yalnız dəriyə təsir edir; mədədə dərhal yağa çevrilir | it would be digested; it tastes too bitter; it acts only on the skin; it would turn to fat | он бы переварился; он слишком горький; он действует лишь на кожу; он стал бы жиром
+İnsulin zülaldır. Həzm fermentləri onu qana çatmamış aminturşulara parçalayar. | Insulin is a protein. Digestive enzymes would split it into amino acids before it reached the blood. | Инсулин — белок. Пищеварительные ферменты расщепили бы его до аминокислот раньше, чем он попал бы в кровь.
+`,
+  ),
+  ...puzzles(
+    'hormone-puzzles',
+    4,
+    `
+İnsan istidə çox tərləyib və su içməyib. Vazopressin və sidik necə dəyişər? | Someone has sweated a lot and drunk nothing. What happens to vasopressin and to urine volume? | Человек сильно потел и не пил. Что будет с вазопрессином и объёмом мочи?
+hormon artar, sidik azalar; hormon azalar, sidik artar; hər ikisi xeyli artar; hər ikisi xeyli azalar | more hormone, less urine; less hormone, more urine; more hormone, more urine; less hormone, less urine | гормона больше, мочи меньше; гормона меньше, мочи больше; больше и гормона, и мочи; меньше и гормона, и мочи
+Su azalanda vazopressin çox ifraz olunur və böyrəklər suyu qana qaytarır. | When water is short, more vasopressin is released, and the kidneys return water to the blood. | При нехватке воды вазопрессина выделяется больше, и почки возвращают воду в кровь.
 `,
   ),
 ];
@@ -307,7 +366,16 @@ zərərsiz maddəyə həddən artıq reaksiya | an overreaction to a harmless su
 
 faqositoz | phagocytosis | фагоцитоз
 hüceyrənin mikrobu udması | the engulfing of a germ by a cell | поглощение микроба клеткой
-Leykosit udduğu mikrobu həzm edir. | A white cell digests what it has engulfed. | Лейкоцит переваривает захваченного микроба.
+Leykosit udduğu mikrobu həzm edir. | A white cell digests what it has engulfed. | Лейкоцит переваривает захваченный микроб.
+`,
+  ),
+  ...puzzles(
+    'immunity-puzzles',
+    5,
+    `
+İnsanı gürzə sancıb. Ona niyə peyvənd yox, zərdab vururlar? | Someone has been bitten by a viper. Why are they given an antiserum and not a vaccine? | Человека укусила гюрза. Почему ему вводят сыворотку, а не вакцину?
+anticisimlər dərhal lazımdır; zərdab ömürlük immunitet verir; zərdab bakteriyaları öldürür; peyvənd çox tez təsir edir | antibodies are needed now; it gives lifelong immunity; it kills bacteria in the bite; a vaccine acts too quickly | антитела нужны немедленно; она даёт иммунитет навсегда; она убивает бактерии в ране; вакцина действует слишком быстро
+Peyvənddən sonra anticisimlərin yaranması həftələr çəkir. Zərdabda isə onlar hazırdır. | After a vaccine the body takes weeks to make antibodies. An antiserum has them ready. | После вакцины антитела образуются неделями. А в сыворотке они уже готовы.
 `,
   ),
 ];

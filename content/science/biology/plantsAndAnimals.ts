@@ -58,10 +58,28 @@ Onların toxumu çiçəkdən yaranan meyvənin içindədir. | Their seeds lie in
   ),
   ...puzzles(
     'plant-life-puzzles',
+    5,
     `
 Kartof yumrusunun şəklini dəyişmiş zoğ olduğunu nə sübut edir? | What shows that a potato tuber is a modified shoot? | Что доказывает, что клубень картофеля — видоизменённый побег?
 tumurcuqlarının olması; nişasta toplaması; torpaqda böyüməsi; qabığının olması | it has buds; it stores starch; it grows in soil; it has a skin | на нём есть почки; он запасает крахмал; он растёт в почве; у него есть кожура
 Yumrunun gözcükləri tumurcuqlardır. Nişastanı isə köklər də toplaya bilir. | Its eyes are buds, as on any shoot. Roots can store starch too. | Глазки клубня — это почки. А крахмал могут запасать и корни.
+
+Ağacın gövdəsindən qabığı halqa şəklində soydular, oduncaq salamat qaldı. Əvvəlcə nə pozular? | A ring of bark is cut from a trunk, leaving the wood unharmed. What stops first? | Со ствола кольцом сняли кору, не задев древесину. Что прекратится первым?
+kökə şəkərin getməsi; yarpağa suyun qalxması; yarpaqda fotosintez; yarpaqdan su buxarlanması | sugar going to the roots; water rising to the leaves; photosynthesis in leaves; water loss from leaves | отток сахара к корням; подъём воды к листьям; фотосинтез в листьях; испарение воды листьями
+Şəkəri daşıyan floema qabıqdadır. Su isə oduncaqla qalxmağa davam edir. | The phloem, which carries sugar, lies in the bark. Water goes on rising through the wood. | Флоэма, несущая сахар, лежит в коре. А вода по-прежнему поднимается по древесине.
+
+Su zanbağının üzən yarpağında ağızcıqlar harada olmalıdır? | Where should the stomata be on a water lily’s floating leaf? | Где должны быть устьица у плавающего листа кувшинки?
+üst tərəfdə; alt tərəfdə; yalnız saplaqda; damarların içində | on the top side; on the underside; on the stalk only; in the veins | на верхней стороне; на нижней стороне; только на черешке; внутри жилок листа
+Ağızcıqlar hava ilə qaz mübadiləsi aparır, hava isə yarpağın yalnız üstünə dəyir. | Stomata exchange gases with the air, and only the top of this leaf touches air. | Устьица обмениваются газами с воздухом, а он касается только верха листа.
+`,
+  ),
+  ...puzzles(
+    'flower-puzzles',
+    4,
+    `
+Çiçəklər xırda və ətirsizdir, tozcuğu yüngül və boldur. Onları, çox güman, nə tozlandırır? | A plant has small, scentless flowers and masses of light pollen. What most likely pollinates it? | Цветки мелкие, без запаха, а пыльца лёгкая и обильная. Как они, скорее всего, опыляются?
+külək; arılar; kəpənəklər; quşlar | wind; bees; butterflies; birds | ветром; пчёлами; бабочками; птицами
+Küləyi cəlb etmək lazım deyil. Amma o, tozcuğun çoxunu itirir, ona görə tozcuq bol olur. | Wind need not be attracted. But it wastes most of the pollen, so there has to be plenty. | Ветер не нужно привлекать. Но он теряет почти всю пыльцу, поэтому её должно быть много.
 `,
   ),
 ];
@@ -72,7 +90,7 @@ export const INVERTEBRATES = [
     1,
     `
 Həşəratlar | Insects | Насекомые
-cırcırama; tarakan; birə; ipəkqurdu | dragonfly; cockroach; flea; silkworm | стрекоза; таракан; блоха; тутовый шелкопряд
+iynəcə; tarakan; birə; ipəkqurdu | dragonfly; cockroach; flea; silkworm | стрекоза; таракан; блоха; тутовый шелкопряд
 Yetkin həşəratın üç cüt ayağı olur. | An adult insect has three pairs of legs. | У взрослого насекомого три пары ног.
 
 Hörümçəkkimilər | Arachnids | Паукообразные
@@ -86,6 +104,28 @@ Onlar iki cüt bığcığı olan buğumayaqlılardır. | They are arthropods wit
 Molyusklar | Molluscs | Моллюски
 səkkizayaq; ilbiz; midiya; kalmar | octopus; snail; mussel; squid | осьминог; улитка; мидия; кальмар
 Onların yumşaq, buğumsuz bədəni mantiya ilə örtülüdür. | Their soft, unsegmented body is wrapped in a mantle. | Их мягкое нечленистое тело покрыто мантией.
+`,
+  ),
+  ...puzzles(
+    'invertebrate-puzzles',
+    4,
+    `
+Çay xərçəngi böyüyərkən niyə qabığını dəyişir? | Why does a crayfish shed its shell as it grows? | Почему речной рак линяет, когда растёт?
+qabıq dartılmır; qabıq suda əriyir; qabıq çox qızır; qabıq işıq keçirir | it cannot stretch; it dissolves in water; it gets too warm; it lets in light | панцирь не растягивается; панцирь растворяется в воде; панцирь перегревается; панцирь пропускает свет
+Xitin örtük bərkdir. Xərçəng yalnız təzə örtük yumşaq olanda böyüyə bilir. | The chitin shell is rigid. The animal can grow only while its new one is still soft. | Хитиновый покров жёсткий. Рак может расти, только пока новый покров ещё мягкий.
+
+Soxulcan dərisi quruyanda niyə ölür? | Why does an earthworm die if its skin dries out? | Почему дождевой червь гибнет, если его кожа высохнет?
+nəfəs ala bilmir; görə bilmir; qida uda bilmir; qabıq dəyişə bilmir | it cannot breathe; it cannot see; it cannot swallow; it cannot moult | он не может дышать; он не может видеть; он не может глотать; он не может линять
+Onun ağciyəri yoxdur. Oksigen bədənə yalnız nəm dəridən keçir. | It has no lungs. Oxygen gets in only through moist skin. | Лёгких у него нет. Кислород проходит только через влажную кожу.
+`,
+  ),
+  ...puzzles(
+    'arthropod-clues',
+    5,
+    `
+Çəyirtkənin yalnız başı suyun altındadır. O niyə boğulmur? | Only a grasshopper’s head is under water. Why does it not drown? | Под водой только голова кузнечика. Почему он не задыхается?
+hava qarıncıqdan daxil olur; başında qəlsəmələri var; ona oksigen lazım deyil; ağciyərlərində hava ehtiyatı var | air enters along its body; it has gills on its head; it does not need oxygen; its lungs store a lot of air | воздух входит через брюшко; у него на голове есть жабры; ему не нужен кислород; в его лёгких запас воздуха
+Həşərat ağızla yox, döşün və qarıncığın yanlarındakı dəliklərlə nəfəs alır. | An insect breathes through holes along its thorax and abdomen, not through its mouth. | Насекомое дышит не ртом, а через отверстия по бокам груди и брюшка.
 `,
   ),
 ];
@@ -141,6 +181,15 @@ Balıq, amfibiya və sürünənlərin temperaturu mühitdən asılıdır. | Fish
 Heyvanların təsnifatı, kiçik qrupdan böyüyə | Animal classification, from the smallest group up | Классификация животных, от меньшей группы к большей
 növ; cins; fəsilə; dəstə; sinif; tip; aləm | species; genus; family; order; class; phylum; kingdom | вид; род; семейство; отряд; класс; тип; царство
 Hər qrup özündən əvvəlki qohum qrupları birləşdirir. | Each rank unites related groups of the rank before. | Каждая группа объединяет родственные группы предыдущего ранга.
+`,
+  ),
+  ...puzzles(
+    'body-heat-puzzles',
+    5,
+    `
+Kütlələri eyni olan pişiklə ilandan hansına daha çox qida lazımdır və niyə? | A cat and a snake have the same mass. Which needs more food, and why? | Кошка и змея одной массы. Кому нужно больше пищи и почему?
+pişiyə: bədənini qızdırır; pişiyə: qidanı çeynəyir; ilana: bədəni daha uzundur; ilana: qanı soyuqdur | the cat: it heats its body; the cat: it chews its food; the snake: it is much longer; the snake: its blood is cold | кошке: она греет тело; кошке: она жуёт пищу; змее: она намного длиннее; змее: её кровь холодная
+İstiqanlı heyvan qidanın enerjisinin çoxunu bədən temperaturunu saxlamağa sərf edir. | A warm-blooded animal spends most of its food energy on keeping its temperature up. | Теплокровное животное тратит большую часть энергии пищи на поддержание температуры.
 `,
   ),
 ];

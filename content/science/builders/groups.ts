@@ -37,7 +37,7 @@ const findMember = (id: string, level: Difficulty, all: Group[], ruWhat: string)
     perMember(all, (member, group) => ({
       difficulty: level,
       question: sentence(
-        `Hansı «{0}» qrupuna aiddir? | Which belongs to the group “{0}”? | ${ruWhat} относится к группе «{0}»?`,
+        `Bunlardan hansı «{0}» qrupuna aiddir? | Which belongs to the group “{0}”? | ${ruWhat} относится к группе «{0}»?`,
         group.name,
       ),
       right: capitalised(member),
@@ -67,7 +67,7 @@ const findOutsider = (id: string, level: Difficulty, all: Group[], ruWhat: strin
       return {
         difficulty: harder(level, 1),
         question: sentence(
-          `Hansı «{0}» qrupuna aid deyil? | Which does not belong to the group “{0}”? | ${ruWhat} не относится к группе «{0}»?`,
+          `Bunlardan hansı «{0}» qrupuna aid deyil? | Which does not belong to the group “{0}”? | ${ruWhat} не относится к группе «{0}»?`,
           host.name,
         ),
         right: capitalised(member),

@@ -1,4 +1,4 @@
-import { ASK, glossary, groups, roles } from '../builders';
+import { ASK, glossary, groups, puzzles, roles } from '../builders';
 
 export const HYDROCARBONS = [
   ...groups(
@@ -45,6 +45,28 @@ Etilendən etanol belə alınır. | It turns ethene into ethanol. | Так из 
 izomerləşmə | isomerisation | изомеризация
 tərkib dəyişmədən quruluşun dəyişməsi | a change of structure with the same formula | изменение строения при том же составе
 Butan izobutana çevrilir. | Butane becomes isobutane. | Бутан превращается в изобутан.
+`,
+  ),
+  ...puzzles(
+    'hydrocarbon-puzzles',
+    5,
+    `
+Bir mol karbohidrogen yananda 3 mol CO₂ və 3 mol H₂O alındı. Onun formulu hansıdır? | Burning one mole of a hydrocarbon gives 3 mol of CO₂ and 3 mol of H₂O. What is its formula? | При сгорании моля углеводорода получили 3 моль CO₂ и 3 моль H₂O. Какова его формула?
+C₃H₆; C₃H₈; C₃H₄; C₆H₆
+Hər CO₂ molekulunda bir karbon, hər su molekulunda iki hidrogen var: üç karbon və altı hidrogen. | Each CO₂ holds one carbon and each H₂O two hydrogens: three carbons and six hydrogens. | В каждой молекуле CO₂ один углерод, в каждой H₂O два водорода: три углерода и шесть водородов.
+
+C₅H₁₂ formuluna neçə quruluş izomeri uyğundur? | How many structural isomers have the formula C₅H₁₂? | Сколько структурных изомеров имеют формулу C₅H₁₂?
+3; 2; 4; 5
+Əsas zəncirdə beş, dörd və ya üç karbon ola bilər: pentan, metilbutan və dimetilpropan. | The main chain can have five, four or three carbons: pentane, methylbutane and dimethylpropane. | В главной цепи может быть пять, четыре или три углерода: пентан, метилбутан и диметилпропан.
+`,
+  ),
+  ...puzzles(
+    'hydrocarbon-clues',
+    4,
+    `
+Hansı qaz qaranlıqda bromlu suyu rəngsizləşdirir? | Which gas takes the colour out of bromine water in the dark? | Какой газ обесцвечивает бромную воду в темноте?
+propen; propan; metan; butan | propene; propane; methane; butane | пропен; пропан; метан; бутан
+Brom ikiqat rabitəyə birləşir. Alkanlarda belə rabitə yoxdur. | Bromine adds across a double bond. Alkanes have none. | Бром присоединяется по двойной связи. В алканах её нет.
 `,
   ),
 ];
@@ -99,6 +121,28 @@ Mis ionları peptid rabitələri ilə birləşir. | Copper ions bind to its pept
 yağ | fat | жир
 qələvi ilə sabun verir | gives soap with an alkali | со щёлочью даёт мыло
 O, qliserinə və turşuların duzlarına parçalanır. | It splits into glycerol and salts of fatty acids. | Он распадается на глицерин и соли жирных кислот.
+`,
+  ),
+  ...puzzles(
+    'organic-puzzles',
+    5,
+    `
+Maddə həm «gümüş güzgü» reaksiyası verir, həm də sodadan CO₂ çıxarır. Bu hansıdır? | A substance both gives a silver mirror and releases CO₂ from baking soda. Which is it? | Вещество и даёт серебряное зеркало, и выделяет CO₂ из соды. Что это?
+HCOOH; CH₃COOH; CH₃CHO; CH₃OH
+Qarışqa turşusunda karboksil qrupunun karbonu hidrogenlə birləşib, ona görə o, aldehid kimi də oksidləşir. | In methanoic acid the carboxyl carbon carries a hydrogen, so it is also oxidised like an aldehyde. | В муравьиной кислоте углерод карбоксила связан с водородом, поэтому она окисляется и как альдегид.
+
+Etanol və dimetil efiri izomerdir. Etanol niyə xeyli yüksək temperaturda qaynayır? | Ethanol and dimethyl ether are isomers. Why does ethanol boil at a much higher temperature? | Этанол и диметиловый эфир — изомеры. Почему этанол кипит при гораздо большей температуре?
+hidrogen rabitələri yaradır; molekulu daha ağırdır; ion rabitələrindən qurulub; molekulunda ikiqat rabitə var | it forms hydrogen bonds; its molecule is heavier; it is held by ionic bonds; it has a double bond | в нём есть водородные связи; его молекула тяжелее; он построен из ионов; в его молекуле двойная связь
+İzomerlərin kütləsi eynidir. Amma OH qrupları etanol molekullarını bir-birinə bağlayır. | Isomers have equal masses. But OH groups hold ethanol’s molecules to one another. | Массы изомеров равны. Но группы OH связывают молекулы этанола друг с другом.
+`,
+  ),
+  ...puzzles(
+    'ester-puzzles',
+    4,
+    `
+CH₃COOC₂H₅ efirinin hidrolizindən hansı iki maddə alınır? | Which two substances form when the ester CH₃COOC₂H₅ is hydrolysed? | Какие два вещества образуются при гидролизе эфира CH₃COOC₂H₅?
+CH₃COOH + C₂H₅OH; C₂H₅COOH + CH₃OH; CH₃CHO + C₂H₅OH; HCOOH + C₃H₇OH
+Su efir rabitəsini qırır: CH₃CO hissəsi turşuya, OC₂H₅ hissəsi spirtə çevrilir. | Water splits the ester link: the CH₃CO part becomes the acid, and the OC₂H₅ part the alcohol. | Вода разрывает сложноэфирную связь: часть CH₃CO даёт кислоту, а часть OC₂H₅ — спирт.
 `,
   ),
 ];

@@ -47,7 +47,20 @@ Ona görə onun yükü olur. | That leaves it with a charge. | Поэтому у
 
 molekul | a molecule | молекула
 birləşmiş atomların neytral qrupu | a neutral group of bonded atoms | нейтральная группа связанных атомов
-Su molekulunda üç atom var. | One of water has three atoms. | В молекуле воды три атома.
+Su molekulunda üç atom var. | A water molecule has three atoms. | В молекуле воды три атома.
+`,
+  ),
+  ...puzzles(
+    'particle-puzzles',
+    5,
+    `
+Hissəcikdə 11 proton, 12 neytron və 10 elektron var. Onun yükü neçədir? | A particle has 11 protons, 12 neutrons and 10 electrons. What is its charge? | В частице 11 протонов, 12 нейтронов и 10 электронов. Каков её заряд?
++1; −1; +2; 0
+Neytronların yükü yoxdur. Müsbət yüklər mənfilərdən bir ədəd çoxdur: 11 − 10 = 1. | Neutrons carry no charge. There is one more positive charge than negative: 11 − 10 = 1. | У нейтронов заряда нет. Положительных зарядов на один больше: 11 − 10 = 1.
+
+İki atomda protonların sayı eyni, neytronların sayı fərqlidir. Onlar nə ilə fərqlənir? | Two atoms have equal numbers of protons but different numbers of neutrons. How do they differ? | У двух атомов протонов поровну, а нейтронов — нет. Чем они различаются?
+kütləsi ilə; nüvənin yükü ilə; sıra nömrəsi ilə; kimyəvi işarəsi ilə | in mass; in nuclear charge; in atomic number; in element | массой; зарядом ядра; порядковым номером; символом
+Elementi və nüvənin yükünü protonlar müəyyən edir. Neytronlar yalnız kütləni dəyişir: bunlar izotoplardır. | Protons fix the element and the nuclear charge. Neutrons change only the mass: these are isotopes. | Элемент и заряд ядра задают протоны. Нейтроны меняют только массу: это изотопы.
 `,
   ),
 ];
@@ -74,6 +87,28 @@ NaCl; CuSO₄; KNO₃; CaCO₃
 Duz metaldan və turşu qalığından ibarətdir. | A salt is a metal joined to an acid residue. | Соль состоит из металла и кислотного остатка.
 `,
   ),
+  ...puzzles(
+    'compound-puzzles',
+    5,
+    `
+Metalın oksidinin formulu X₂O₃ kimidir. Onun eyni valentli xloridinin formulu hansıdır? | A metal’s oxide is X₂O₃. What is its chloride, at the same valency? | Формула оксида металла — X₂O₃. Какова формула его хлорида при той же валентности?
+XCl₃; XCl₂; X₂Cl₃; X₃Cl
+Üç oksigen atomu altı rabitə yaradır, deməli, hər X üçvalentlidir. Xlor isə birvalentlidir. | Three oxygen atoms make six bonds, so each X has a valency of three. Chlorine’s is one. | Три атома кислорода дают шесть связей, значит, X трёхвалентен. А хлор одновалентен.
+
+Oksidi suda həll etdilər və lakmus qızardı. Bu hansı oksid ola bilər? | An oxide is dissolved in water, and litmus turns red. Which oxide could it be? | Оксид растворили в воде, и лакмус покраснел. Какой это мог быть оксид?
+SO₃; CaO; Na₂O; BaO
+Lakmus turşuda qızarır. Qeyri-metal oksidi SO₃ su ilə turşu, qalanları isə qələvi verir. | Litmus is red in acid. The non-metal oxide SO₃ gives an acid with water, and the rest give alkalis. | Лакмус краснеет в кислоте. Оксид неметалла SO₃ даёт с водой кислоту, остальные — щёлочи.
+`,
+  ),
+  ...puzzles(
+    'salt-puzzles',
+    4,
+    `
+Hansı iki maddə reaksiyaya girib duz və su verir? | Which two substances react to give a salt and water? | Какие два вещества дают при реакции соль и воду?
+KOH + HNO₃; KOH + NaOH; HCl + HNO₃; CaO + CO₂
+Əsas turşunu neytrallaşdırır: KOH + HNO₃ → KNO₃ + H₂O. İki oksid isə duzu susuz verir. | A base neutralises an acid: KOH + HNO₃ → KNO₃ + H₂O. The two oxides give a salt but no water. | Основание нейтрализует кислоту: KOH + HNO₃ → KNO₃ + H₂O. А два оксида дают соль без воды.
+`,
+  ),
 ];
 
 export const REACTION_TYPES = [
@@ -98,6 +133,15 @@ KOH + HCl → KCl + H₂O; AgNO₃ + KCl → AgCl + KNO₃; FeS + 2HCl → FeCl�
 İki birləşmə tərkib hissələrini dəyişir. | Two compounds swap their parts. | Два сложных вещества обмениваются частями.
 `,
   ),
+  ...puzzles(
+    'mass-puzzles',
+    5,
+    `
+Açıq qabda təbaşirə turşu tökdülər. Tərəzinin göstərişi niyə azalır? | Chalk reacts with acid in an open flask on a balance. Why does the reading fall? | Мел реагирует с кислотой в открытой колбе на весах. Почему показания уменьшаются?
+qaz qabdan çıxır; atomlar yox olur; təbaşir həll olanda çəkisiz olur; atomlar kiçilir | a gas escapes; atoms are destroyed; dissolved chalk is weightless; atoms shrink | улетает газ; исчезают атомы; растворённый мел невесом; атомы сжимаются
+Ümumi kütlə saxlanılır, amma yaranan CO₂ havaya keçir və artıq çəkilmir. | Total mass is conserved, but the CO₂ that forms leaves the flask and is no longer weighed. | Общая масса сохраняется, но образовавшийся CO₂ уходит из колбы и уже не взвешивается.
+`,
+  ),
 ];
 
 export const PERIODIC_TABLE = [
@@ -119,7 +163,7 @@ Xarici təbəqəni tamamlamaq üçün onlara bir elektron çatmır. | They are o
 
 Təsirsiz qazlar | Noble gases | Благородные газы
 helium; neon; arqon | helium; neon; argon | гелий; неон; аргон
-Xarici təbəqələri tamamlanıb, ona görə reaksiyaya girmirlər. | Their outer shell is full, so they hardly react. | Их внешний слой завершён, поэтому они почти не реагируют.
+Xarici təbəqələri tamamlanıb, ona görə, demək olar ki, reaksiyaya girmirlər. | Their outer shell is full, so they hardly react. | Их внешний слой завершён, поэтому они почти не реагируют.
 `,
   ),
   ...groups(
@@ -141,6 +185,36 @@ Eyni atomlar ortaq elektronları bərabər cəzb edir. | Identical atoms pull eq
 Metal rabitəli maddələr | Metallic bonding | Металлическая связь
 Cu; Al; Fe
 Metal ionlarını ümumi sərbəst elektronlar birləşdirir. | Free electrons shared by all hold the metal ions together. | Ионы металла связаны общими свободными электронами.
+`,
+  ),
+  ...puzzles(
+    'bonding-puzzles',
+    5,
+    `
+Bərk maddə cərəyan keçirmir, əridiləndə isə keçirir. Onda hansı rabitə var? | A solid does not conduct electricity, but does once melted. What bonding does it have? | Твёрдое вещество не проводит ток, а его расплав проводит. Какая в нём связь?
+ion; metal; polyar kovalent; qeyri-polyar kovalent | ionic; metallic; polar covalent; non-polar covalent | ионная; металлическая; ковалентная полярная; ковалентная неполярная
+Kristalda ionlar yerində bərkidilib, ərintidə isə hərəkət edib yük daşıyır. Metal bərk halda da keçirərdi. | Ions are fixed in a crystal, but move and carry charge in a melt. A metal would conduct as a solid too. | В кристалле ионы закреплены, а в расплаве движутся и переносят заряд. Металл проводил бы и твёрдым.
+
+X atomunun xarici təbəqəsində 2, Y atomununkunda 7 elektron var. Onların birləşməsi hansıdır? | Atom X has 2 outer electrons and atom Y has 7. Which compound do they form? | У атома X на внешнем слое 2 электрона, у атома Y — 7. Какое соединение они образуют?
+XY₂; X₂Y; X₂Y₇; XY
+X iki elektron verir, hər Y isə yalnız birini alır. Ona görə iki Y atomu lazımdır. | X gives up two electrons, and each Y takes only one. So two atoms of Y are needed. | X отдаёт два электрона, а каждый Y принимает только один. Значит, нужны два атома Y.
+
+Kalium su ilə niyə litiumdan daha şiddətli reaksiyaya girir? | Why does potassium react with water more violently than lithium? | Почему калий реагирует с водой активнее лития?
+xarici elektronu nüvədən uzaqdır; xarici elektronları daha çoxdur; nüvəsində protonlar daha azdır; atomunun radiusu daha kiçikdir | its outer electron is further out; it has more electrons in its outer shell; its nucleus has fewer protons; its atom is much smaller | внешний электрон дальше от ядра; у него больше внешних электронов; в его ядре меньше протонов; его атом намного меньше
+Hər ikisinin bir xarici elektronu var. Kaliumda o, nüvədən uzaqdır və daha asan qopur. | Each has one outer electron. In potassium it is further from the nucleus and is lost more easily. | У обоих один внешний электрон. У калия он дальше от ядра и отрывается легче.
+`,
+  ),
+  ...puzzles(
+    'shell-puzzles',
+    4,
+    `
+Atomda elektronlar təbəqələr üzrə belə paylanıb: 2, 8, 7. Bu element hansı ailədəndir? | An atom’s electron shells hold 2, 8, 7. Which family is the element in? | Электроны атома распределены по слоям так: 2, 8, 7. К какому семейству относится элемент?
+halogenlər; təsirsiz qazlar; qələvi metallar; qələvi-torpaq metalları | halogens; noble gases; alkali metals; alkaline earth metals | галогены; благородные газы; щелочные металлы; щёлочноземельные металлы
+Ailəni xarici təbəqə müəyyən edir. Yeddi xarici elektron halogenlərdə olur, bu isə xlordur. | The outer shell decides the family. Seven outer electrons mark a halogen, and this one is chlorine. | Семейство определяет внешний слой. Семь внешних электронов — у галогенов, и это хлор.
+
+Hansı ionda elektronların sayı neon atomundakı qədərdir? (Sıra nömrələri: Li 3, Ne 10, Mg 12, Cl 17, K 19) | Which ion has as many electrons as a neon atom? (Atomic numbers: Li 3, Ne 10, Mg 12, Cl 17, K 19) | В каком ионе столько же электронов, сколько в атоме неона? (Номера: Li 3, Ne 10, Mg 12, Cl 17, K 19)
+Mg²⁺; Li⁺; Cl⁻; K⁺
+Maqnezium iki elektron verir: 12 − 2 = 10. Litium ionunda 2, xlor və kalium ionlarında 18 elektron var. | Magnesium loses two electrons: 12 − 2 = 10. The lithium ion has 2, and the other two have 18. | Магний отдаёт два электрона: 12 − 2 = 10. В ионе лития их 2, в двух других — по 18.
 `,
   ),
 ];
@@ -178,6 +252,7 @@ O, kükürdlü zülallar çürüyəndə yaranır. | It forms when proteins with 
   ),
   ...puzzles(
     'metal-puzzles',
+    5,
     `
 Hansı metal duru xlorid turşusundan hidrogeni çıxarmır? | Which metal does not release hydrogen from dilute hydrochloric acid? | Какой металл не вытесняет водород из разбавленной соляной кислоты?
 Cu; Zn; Mg; Fe
@@ -222,6 +297,7 @@ Onun oksidləşmə dərəcəsi artır. | Its oxidation state rises. | Его с�
   ),
   ...puzzles(
     'equilibrium-puzzles',
+    5,
     `
 N₂ + 3H₂ ⇌ 2NH₃ reaksiyasında istilik ayrılır. Tarazlığı ammonyaka tərəf nə yönəldər? | N₂ + 3H₂ ⇌ 2NH₃ gives out heat. What shifts the equilibrium towards ammonia? | Реакция N₂ + 3H₂ ⇌ 2NH₃ идёт с выделением тепла. Что сместит равновесие к аммиаку?
 qazları sıxmaq; qarışığı qızdırmaq; katalizator qatmaq; azotu çıxarmaq | compressing the gases; heating the mixture; adding a catalyst; removing some nitrogen | сжатие газов; нагрев смеси; катализатор; удаление азота
@@ -230,6 +306,10 @@ Təzyiq artanda tarazlıq qaz molekulları az olan tərəfə keçir: 4 molekulda
 Hansı duzun suda məhlulu qələvi mühit yaradır? | Which salt gives an alkaline solution in water? | Раствор какой соли имеет щелочную среду?
 Na₂CO₃; NH₄Cl; KNO₃; Al₂(SO₄)₃
 Qüvvətli əsasın və zəif turşunun duzu hidroliz zamanı OH⁻ ionları verir. | A salt of a strong base and a weak acid hydrolyses to give OH⁻ ions. | Соль сильного основания и слабой кислоты при гидролизе даёт ионы OH⁻.
+
+Hansı qaz tarazlığı qabı sıxdıqda yerini dəyişmir? | Which equilibrium of gases does not shift when the vessel is compressed? | Какое равновесие газов не сместится при сжатии сосуда?
+H₂ + I₂ ⇌ 2HI; 2NO₂ ⇌ N₂O₄; N₂ + 3H₂ ⇌ 2NH₃; 2CO + O₂ ⇌ 2CO₂
+Təzyiq qaz molekulları az olan tərəfə üstünlük verir. Burada isə hər tərəfdə iki molekul var. | Pressure favours the side with fewer gas molecules. Here each side has two. | Давление благоприятствует стороне, где молекул газа меньше. А здесь их по две с каждой стороны.
 `,
   ),
 ];
@@ -250,6 +330,15 @@ Suda onların molekullarının yalnız az hissəsi ionlara ayrılır. | In water
 Qeyri-elektrolitlər | Non-electrolytes | Неэлектролиты
 C₆H₁₂O₆; C₁₂H₂₂O₁₁; C₂H₅OH
 Şəkərlər və spirt suda molekul halında qalır və cərəyan keçirmir. | Sugars and alcohol stay as molecules in water and carry no current. | Сахара и спирт в воде остаются молекулами и не проводят ток.
+`,
+  ),
+  ...puzzles(
+    'ion-puzzles',
+    4,
+    `
+Hər maddədən bir mol suda həll edilib. Hansı daha çox ion verir? | One mole of each is dissolved in water. Which gives the most ions? | В воде растворили по одному молю веществ. Какое даст больше всего ионов?
+Na₂SO₄; NaCl; CH₃COOH; C₆H₁₂O₆
+Na₂SO₄ üç mol, NaCl iki mol ion verir. Sirkə turşusu az dissosiasiya edir, qlükoza isə heç etmir. | Na₂SO₄ gives three moles of ions and NaCl two. Ethanoic acid barely ionises, and glucose not at all. | Na₂SO₄ даёт три моля ионов, NaCl — два. Уксусная кислота диссоциирует слабо, а глюкоза не диссоциирует.
 `,
   ),
 ];

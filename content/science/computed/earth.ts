@@ -19,7 +19,7 @@ export const mapScale: DrawnKind = {
     if (difficulty === 3) {
       return {
         question: worded(
-          'Xəritədə 1 sm {0} km məsafəni göstərir. {1} km yol xəritədə hansı uzunluqda olar? | On a map 1 cm stands for {0} km. How long is a {1} km road on the map? | На карте в 1 см — {0} км. Какой длины на карте дорога в {1} км?',
+          'Xəritədə 1 sm {0} km məsafəni göstərir. Uzunluğu {1} km olan yol xəritədə nə qədər olar? | On a map 1 cm stands for {0} km. A road is {1} km long. How long is it on the map? | На карте в 1 см — {0} км. Какой длины на карте дорога в {1} км?',
           kmPerCm,
           km,
         ),

@@ -1,4 +1,4 @@
-import { ASK, glossary, groups, roles, sequences } from '../builders';
+import { ASK, glossary, groups, puzzles, roles, sequences } from '../builders';
 
 export const RELIEF = [
   ...groups(
@@ -47,6 +47,15 @@ sualtı zəlzələdən yaranan dalğa | a wave raised by an undersea quake | в�
 O, dayaz sahildə hündürləşir. | It grows tall in shallow water. | На мелководье она резко вырастает.
 `,
   ),
+  ...puzzles(
+    'river-puzzles',
+    4,
+    `
+Çay dağdan düzənliyə çıxıb yavaşıyır. O, ilk növbədə nəyi çökdürür? | A river slows as it leaves the mountains. What does it drop first? | Река выходит с гор на равнину и замедляется. Что она отложит первым?
+çınqılı; qumu; lili; gili | pebbles; sand; silt; clay | гальку; песок; ил; глину
+Ağır daşları yalnız sürətli axın apara bilir. Xırda hissəciklər isə daha uzağa gedir. | Only a fast current can move heavy stones. Fine grains are carried much further. | Тяжёлые камни несёт только быстрый поток. Мелкие частицы уплывают намного дальше.
+`,
+  ),
 ];
 
 export const CLIMATE = [
@@ -76,7 +85,7 @@ Qalxan hava bulud və yağış yaradır. | Its rising air brings cloud and rain.
 
 antisiklon | an anticyclone | антициклон
 mərkəzində təzyiq yüksək olan burulğan | a swirl of air round high pressure | вихрь с высоким давлением в центре
-Enən hava açıq, quru hava gətirir. | Its sinking air brings clear, dry weather. | Нисходящий воздух даёт ясную сухую погоду.
+Hava endiyi üçün səma açıq olur, yağış yağmır. | Its sinking air brings clear, dry weather. | Нисходящий воздух даёт ясную сухую погоду.
 `,
   ),
   ...sequences(
@@ -88,6 +97,15 @@ troposfer; stratosfer; mezosfer; termosfer; ekzosfer | troposphere; stratosphere
 Hava hadisələri ən aşağı qatda olur, yuxarı qalxdıqca hava seyrəlir. | Weather happens in the lowest layer, and the air thins with height. | Погода формируется в нижнем слое, а с высотой воздух разрежается.
 `,
   ),
+  ...puzzles(
+    'breeze-puzzles',
+    4,
+    `
+İsti, sakit yay günündə sahildə briz hansı tərəfə əsir? | On a hot, calm summer afternoon, which way does the coastal breeze blow? | Куда дует бриз в жаркий тихий летний день?
+dənizdən quruya; qurudan dənizə; sahil boyunca; yuxarıdan aşağı | from sea to land; from land to sea; along the shore; straight downwards | с моря на сушу; с суши на море; вдоль берега; сверху вниз
+Quru tez qızır və üstündəki hava qalxır. Onun yerinə dənizdən sərin hava gəlir. | The land heats faster and the air over it rises. Cooler air from the sea takes its place. | Суша нагревается быстрее, и воздух над ней поднимается. На его место идёт прохладный воздух с моря.
+`,
+  ),
 ];
 
 export const NATURE_OF_AZERBAIJAN = [
@@ -96,27 +114,27 @@ export const NATURE_OF_AZERBAIJAN = [
     3,
     'Hansı milli park {1}? | Which national park {1}? | Какой национальный парк {1}?',
     `
-Hirkan Milli Parkı | Hirkan National Park | Гирканский парк
+Hirkan Milli Parkı | Hirkan National Park | Гирканский нацпарк
 relikt dəmirağac meşələrini qoruyur | protects relict ironwood forests | охраняет реликтовые леса железного дерева
 Talış meşələri buz dövründən salamat çıxıb. | The Talysh forests survived the ice ages. | Талышские леса пережили оледенения.
 
-Şirvan Milli Parkı | Shirvan National Park | Ширванский парк
+Şirvan Milli Parkı | Shirvan National Park | Ширванский нацпарк
 ölkənin ən böyük ceyran sürüsünü qoruyur | shelters the country’s largest gazelle herd | охраняет крупнейшее в стране стадо джейранов
 Ceyranlara açıq yarımsəhra lazımdır. | Gazelles need open semi-desert. | Джейранам нужна открытая полупустыня.
 
-Göygöl Milli Parkı | Goygol National Park | Гёйгёльский парк
+Göygöl Milli Parkı | Goygol National Park | Гёйгёльский нацпарк
 zəlzələdən yaranmış dağ gölünü qoruyur | has a mountain lake made by an earthquake | охраняет озеро, созданное землетрясением
 Kəpəz dağı uçub çayın qabağını kəsib. | Part of Mount Kapaz fell and dammed a river. | Обвал горы Кяпаз перегородил реку.
 
-Şahdağ Milli Parkı | Shahdag National Park | Шахдагский парк
+Şahdağ Milli Parkı | Shahdag National Park | Шахдагский нацпарк
 Böyük Qafqazın buzlaqlarını əhatə edir | includes glaciers of the Greater Caucasus | включает ледники Большого Кавказа
 Ölkənin ən uca zirvələri oradadır. | The country’s highest peaks are there. | Там находятся высочайшие вершины страны.
 
-Abşeron Milli Parkı | Absheron National Park | Абшеронский парк
+Abşeron Milli Parkı | Absheron National Park | Абшеронский нацпарк
 Bakı yaxınlığında suitiləri qoruyur | protects seals on a spit near Baku | охраняет тюленей на косе близ Баку
 Xəzər suitisi başqa heç bir dənizdə yaşamır. | The Caspian seal lives in no other sea. | Каспийский тюлень не живёт в других морях.
 
-Zəngəzur Milli Parkı | Zangezur National Park | Зангезурский парк
+Zəngəzur Milli Parkı | Zangezur National Park | Зангезурский нацпарк
 Naxçıvanda muflonu və bəbiri qoruyur | protects mouflon and leopard in Nakhchivan | охраняет муфлона и леопарда в Нахчыване
 Bu heyvanlar quru, qayalı dağlarda yaşayır. | They live in its dry, rocky mountains. | Они живут в сухих скалистых горах.
 `,
@@ -160,6 +178,15 @@ Son üç ad «qədim», «orta» və «yeni həyat» deməkdir. | The last three
 Onurğalıların Yerdə yaranması | Vertebrates in order of appearance | Появление позвоночных на Земле
 balıqlar; suda-quruda yaşayanlar; sürünənlər; quşlar | fish; amphibians; reptiles; birds | рыбы; земноводные; пресмыкающиеся; птицы
 Onurğalılar sudan quruya çıxıb, quşlar isə dinozavrlardan törəyib. | Vertebrates moved from water to land, and birds arose from dinosaurs. | Позвоночные вышли из воды на сушу, а птицы произошли от динозавров.
+`,
+  ),
+  ...puzzles(
+    'seafloor-puzzles',
+    4,
+    `
+Atlantik okeanının dibində ən cavan qabıq haradadır? | Where on the floor of the Atlantic is the crust youngest? | Где на дне Атлантики кора самая молодая?
+orta silsilədə; Afrika sahilində; Amerika sahilində; hər yerdə eyni yaşdadır | at the central ridge; off the coast of Africa; off the coast of Brazil; it is all one age | у срединного хребта; у берегов Африки; у берегов Бразилии; везде одного возраста
+Yeni qabıq tavaların aralandığı silsilədə yaranır və köhnəsi sahillərə doğru uzaqlaşır. | New crust forms at the ridge where the plates part, and older crust moves away towards the coasts. | Новая кора рождается у хребта, где плиты расходятся, а старая отодвигается к берегам.
 `,
   ),
 ];

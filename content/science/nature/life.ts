@@ -47,6 +47,19 @@ mühitin təsirinə cavab vermək | responding to the surroundings | ответ 
 Məsələn, cücərti işığa doğru əyilir. | A seedling bends towards light, for example. | Например, росток тянется к свету.
 `,
   ),
+  ...puzzles(
+    'kingdom-puzzles',
+    4,
+    `
+Göbələk niyə qaranlıq zirzəmidə böyüyə bilir, buğda isə yox? | Why can mushrooms thrive in a dark cellar, while wheat cannot? | Почему грибы хорошо растут в тёмном подвале, а пшеница нет?
+o, hazır qida sorur; ona qida lazım deyil; ona su lazım deyil; o, özü işıq saçır | they absorb ready food; they need no food at all; they need no water; they make their own light | они всасывают готовую пищу; им совсем не нужна пища; им не нужна вода; они сами дают себе свет
+Buğda qidasını işıqda hazırlayır. Göbələk isə onu çürüyən qalıqlardan alır. | Wheat makes its food in light. A fungus takes its food from rotting remains. | Пшеница создаёт пищу на свету. А гриб получает её из гниющих остатков.
+
+Süd soyuducuda niyə gec turşuyur? | Why does milk turn sour more slowly in a fridge? | Почему в холодильнике молоко скисает медленнее?
+bakteriyalar ləng çoxalır; bütün bakteriyalar ölür; orada hava olmur; südün içindəki şəkər yox olur | bacteria multiply slowly; all the bacteria are killed; there is no air inside; its sugar disappears | бактерии медленнее делятся; все бактерии сразу погибают; там совсем нет воздуха; из молока исчезает сахар
+Soyuq bakteriyaları öldürmür, yalnız ləngidir. Ona görə süd orada da axırda turşuyur. | Cold does not kill bacteria, it only slows them. So the milk does sour in the end. | Холод не убивает бактерии, а лишь замедляет их. Поэтому молоко всё же скисает.
+`,
+  ),
 ];
 
 export const CELLS = [
@@ -110,6 +123,28 @@ hüceyrə; toxuma; orqan; orqanlar sistemi; orqanizm | cell; tissue; organ; orga
 Hər səviyyə özündən əvvəlkindən qurulur. | Each level is built from the one before. | Каждый уровень строится из предыдущего.
 `,
   ),
+  ...puzzles(
+    'cell-clues',
+    5,
+    `
+Hüceyrənin divarı və nüvəsi var, xloroplastı yoxdur. O haradan götürülə bilərdi? | A cell has a wall and a nucleus, but no chloroplasts. Where could it be from? | У клетки есть стенка и ядро, но нет хлоропластов. Откуда она может быть?
+soğanın kökündən; insanın dərisindən; balığın əzələsindən; bakteriya koloniyasından | an onion root; human skin; a fish muscle; a colony of bacteria | из корня лука; из кожи человека; из мышцы рыбы; из колонии бактерий
+Heyvan hüceyrəsində divar, bakteriyada nüvə olmur. Kök isə qaranlıqdadır, ona xloroplast lazım deyil. | Animal cells have no wall, and bacteria no nucleus. A root is in the dark and needs no chloroplasts. | У клеток животных нет стенки, у бактерий — ядра. А корню в темноте хлоропласты не нужны.
+
+Fil niyə siçandan bu qədər böyükdür? | Why is an elephant so much bigger than a mouse? | Почему слон настолько больше мыши?
+hüceyrələri daha çoxdur; hüceyrələri nəhəngdir; hüceyrələri divarlıdır; hüceyrələrinin içi boşdur | it has more cells; it has giant cells; its cells have walls; its cells are hollow | у него больше клеток; у него гигантские клетки; у его клеток есть стенки; его клетки полые
+Onların hüceyrələri təxminən eyni ölçüdədir. Fərq hüceyrələrin sayındadır. | Their cells are about the same size. The difference is in how many there are. | Их клетки примерно одного размера. Разница — в числе клеток.
+`,
+  ),
+  ...puzzles(
+    'wilting-puzzles',
+    4,
+    `
+Solmuş bitki sulanandan sonra dikəldi. Hüceyrənin hansı hissəsi su ilə doldu? | A wilted plant stands up again after watering. Which part of its cells filled with water? | Увядшее растение после полива выпрямилось. Какая часть клеток наполнилась водой?
+vakuol; nüvə; xloroplast; mitoxondri | the vacuole; the nucleus; the chloroplast; the mitochondrion | вакуоль; ядро; хлоропласт; митохондрия
+Dolu vakuol hüceyrə divarını içəridən sıxır və hüceyrə gərilir. | A full vacuole presses on the cell wall from inside and makes the cell firm. | Полная вакуоль давит на стенку изнутри, и клетка становится упругой.
+`,
+  ),
 ];
 
 export const ECOSYSTEMS = [
@@ -157,10 +192,19 @@ Beləcə ağac qışda su itirmir. | It saves the tree water in winter. | Так
   ),
   ...puzzles(
     'ecosystem-puzzles',
+    5,
     `
 Yaşıl bitki tam qaranlıqda hansı qazı udur? | Which gas does a green plant use up in total darkness? | Какой газ расходует зелёное растение в полной темноте?
 oksigen; karbon qazı; azot; hidrogen | oxygen; carbon dioxide; nitrogen; hydrogen | кислород; углекислый газ; азот; водород
 Qaranlıqda fotosintez dayanır, tənəffüs isə davam edir. | Photosynthesis stops in the dark, but respiration goes on. | В темноте фотосинтез прекращается, а дыхание продолжается.
+
+Yarpağın yarısını folqa ilə örtüb bitkini bir neçə gün işıqda saxladılar. Nişasta harada olacaq? | Half a leaf is covered with foil, and the plant stands in light for several days. Where will there be starch? | Половину листа закрыли фольгой, и растение несколько дней стояло на свету. Где будет крахмал?
+açıq yarıda; örtülü yarıda; hər iki yarıda bərabər; heç birində | in the bare half; in the covered half; equally in both; in neither | в открытой половине; в закрытой половине; в обеих поровну; нигде
+Nişasta fotosintezlə yaranır, fotosintez isə yalnız işıq düşən yerdə gedir. | Starch comes from photosynthesis, which happens only where light falls. | Крахмал образуется при фотосинтезе, а он идёт только там, куда падает свет.
+
+Yarpaq → tırtıl → sərçə → qırğı. Qırğılar çoxalsa, əvvəlcə nə gözlənilir? | Leaves → caterpillars → sparrows → hawks. If hawks multiply, what is likely to follow? | Листья → гусеницы → воробьи → ястребы. Что вероятнее, если ястребов станет больше?
+tırtıllar çoxalar; tırtıllar azalar; sərçələr çoxalar; yarpaqlar çoxalar | more caterpillars; fewer caterpillars; more sparrows; more leaves | больше гусениц; меньше гусениц; больше воробьёв; больше листьев
+Qırğılar sərçələri azaldır, onda tırtılları yeyən az olur. | More hawks leave fewer sparrows, so fewer caterpillars get eaten. | Ястребы сократят число воробьёв, и те съедят меньше гусениц.
 `,
   ),
 ];
@@ -217,6 +261,7 @@ Beləcə torpaq gücdən düşmür. | It keeps the soil from wearing out. | Та
   ),
   ...puzzles(
     'soil-puzzles',
+    5,
     `
 Quru torpaq parçasını suya atdılar, qabarcıqlar çıxdı. Bu, torpaqda nəyin olduğunu göstərir? | A dry lump of soil gives off bubbles in water. What does this show it contains? | Сухой комок почвы бросили в воду, и пошли пузырьки. Что, судя по этому, есть в почве?
 hava; duz; qum; gil | air; salt; sand; clay | воздух; соль; песок; глина
@@ -224,7 +269,7 @@ Su torpağın məsamələrinə dolur və oradakı havanı çıxarır. | Water fi
 
 Mikroorqanizmlər qalıqları parçalamasa, torpaqda nə azalar? | If microbes stopped breaking down remains, what would the soil run short of? | Если микробы перестанут разлагать остатки, чего станет меньше в почве?
 mineral duzlar; ölü yarpaqlar; qum dənələri; xırda daşlar | mineral salts; dead leaves; grains of sand; small stones | минеральных солей; опавших листьев; песчинок; мелких камней
-Bitkilərin götürdüyü duzlar torpağa yalnız çürümə ilə qayıdır. | The salts that plants take up return to the soil through decay. | Соли, взятые растениями, возвращаются в почву при разложении.
+Bitkilərin götürdüyü duzlar torpağa çürümə ilə qayıdır. | The salts that plants take up return to the soil through decay. | Соли, взятые растениями, возвращаются в почву при разложении.
 `,
   ),
 ];

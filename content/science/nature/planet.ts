@@ -47,6 +47,15 @@ mərmər; qneys; kvarsit | marble; gneiss; quartzite | мрамор; гнейс;
 Onlar başqa süxurlardan istilik və təzyiq altında yaranır. | They form from other rocks under heat and pressure. | Они возникают из других пород под действием тепла и давления.
 `,
   ),
+  ...puzzles(
+    'rock-puzzles',
+    5,
+    `
+Uca dağdakı əhəngdaşında dəniz balıqqulaqları tapıldı. Bu nəyi göstərir? | Seashells are found inside limestone high on a mountain. What does this show? | Высоко в горах в известняке нашли морские раковины. О чём это говорит?
+bura dəniz dibi olub; bura vulkan olub; onları külək gətirib; bura həmişə səhra olub | it was once a seabed; it was once a volcano; wind blew them there; it was always a desert | здесь было дно моря; здесь был вулкан; их принёс сюда ветер; здесь всегда была пустыня
+Balıqqulaqları dənizin dibində çöküntüyə qarışıb, sonra bu qatlar yuxarı qalxıb. | The shells were buried in sediment under the sea, and the layers were later pushed up. | Раковины попали в осадок на дне моря, а потом эти слои поднялись.
+`,
+  ),
 ];
 
 export const MAPS = [
@@ -99,6 +108,15 @@ Böyük Ayı; Orion; Kassiopeya | the Great Bear; Orion; Cassiopeia | Больш
 Bürc səmanın ulduz naxışı ilə tanınan sahəsidir. | A constellation is a patch of sky known by its star pattern. | Созвездие — участок неба с узнаваемым узором звёзд.
 `,
   ),
+  ...puzzles(
+    'moon-puzzles',
+    4,
+    `
+Ay özü işıq saçmır. Bəs biz onu niyə görürük? | The Moon gives no light of its own. Why do we see it? | Луна сама не светит. Почему же мы её видим?
+onu Günəş işıqlandırır; onu şəhərlər işıqlandırır; onun səthi qızmardır; o, gündüz işıq yığır | sunlight falls on it; city lights fall on it; its surface is red-hot; it stores daylight | её освещает Солнце; её освещают города; она раскалена; она копит свет днём
+Ayın səthi Günəş işığını əks etdirir və bu işıq gözümüzə çatır. | The Moon’s surface reflects sunlight, and that light reaches our eyes. | Поверхность Луны отражает солнечный свет, и он попадает нам в глаза.
+`,
+  ),
 ];
 
 export const WEATHER = [
@@ -126,6 +144,15 @@ Yer titrəyəndə onun ağır yükü yerində qalır. | Its heavy weight stays s
 exolot | an echo sounder | эхолот
 dənizin dərinliyini ölçür | measures the depth of the sea | измеряет глубину моря
 O, səsin dibə gedib qayıtma vaxtını ölçür. | It times a sound going to the seabed and back. | Он засекает, за сколько звук дойдёт до дна и обратно.
+`,
+  ),
+  ...puzzles(
+    'weather-clues',
+    5,
+    `
+Yay günortası sahildəki qum niyə dəniz suyundan isti olur? | Why is beach sand hotter than the sea at noon in summer? | Почему летним днём песок на пляже горячее моря?
+qum daha tez qızır; qum Günəşə yaxındır; suya gün işığı düşmür; qum özü istilik yaradır | sand heats up faster; sand is nearer the Sun; no sunlight hits the sea; sand makes heat | песок быстрее греется; песок ближе к Солнцу; на воду не падает свет; песок сам даёт тепло
+Suyu qızdırmağa daha çox istilik lazımdır, həm də o qarışır və istini dərinə aparır. | Water takes more heat to warm, and it mixes, carrying the heat down. | Воде для нагрева нужно больше тепла, к тому же она перемешивается и уносит его вглубь.
 `,
   ),
 ];
@@ -164,6 +191,15 @@ bir-birinə yaxın adalar qrupu | a group of islands | группа близки
 Xəzərdəki Bakı adaları buna misaldır. | The islands off Baku form one. | Пример — острова у Баку.
 `,
   ),
+  ...puzzles(
+    'lake-puzzles',
+    4,
+    `
+Gölə çaylar tökülür, ondan isə heç bir çay çıxmır. O niyə duzlu olur? | Rivers flow into a lake, but none flows out. Why does it become salty? | В озеро впадают реки, но ни одна не вытекает. Почему оно становится солёным?
+su buxarlanır, duz qalır; duz buxarlanır, su qalır; balıqlar duz hazırlayır; gün işığı suyu duza çevirir | only the water evaporates; only the salt evaporates; its fish produce the salt; sunlight turns water to salt | испаряется только вода; испаряется только соль; соль вырабатывают рыбы; свет превращает воду в соль
+Çaylar az-az duz gətirir. Su buxarlanıb gedir, duz isə ildən-ilə yığılır. | Rivers bring a little salt. The water leaves as vapour, and the salt builds up year by year. | Реки приносят немного соли. Вода уходит паром, а соль копится год за годом.
+`,
+  ),
 ];
 
 export const EARTH_IN_MOTION = [
@@ -173,7 +209,7 @@ export const EARTH_IN_MOTION = [
     `
 orbit | an orbit | орбита
 planetin Günəş ətrafındakı yolu | a planet’s path round the Sun | путь планеты вокруг Солнца
-Yer bu yolu bir ilə qət edir. | The Earth takes a year to go round. | Земля проходит его за год.
+Yer bu yolu bir ildə qət edir. | The Earth takes a year to go round. | Земля проходит этот путь за год.
 
 gecə-gündüz bərabərliyi | an equinox | равноденствие
 Günəşin ekvatorda zenitdə olduğu gün | a day with the Sun overhead at the equator | день, когда Солнце в зените над экватором
@@ -194,6 +230,7 @@ Bu zaman Yer Ayla Günəşin arasında olur. | The Earth is then between the Moo
   ),
   ...puzzles(
     'season-puzzles',
+    5,
     `
 Yerdə fəsillərin dəyişməsinin əsas səbəbi nədir? | What is the main cause of the seasons? | В чём главная причина смены времён года?
 Yer oxunun meyli; Günəşə qədər məsafə; Ayın cazibəsi; Yerin sutkalıq fırlanması | the tilt of the Earth’s axis; the distance to the Sun; the pull of the Moon; the daily spin of the Earth | наклон земной оси; расстояние до Солнца; притяжение Луны; суточное вращение Земли

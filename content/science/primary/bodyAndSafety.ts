@@ -50,10 +50,28 @@ Onlar yeriməyə kömək edir. | They help us to walk. | Они помогают
   ),
   ...puzzles(
     'sense-puzzles',
+    5,
     `
-Gözün bağlıdır. Şəkərli suyu duzlu sudan ayırmağa nə kömək edər? | Your eyes are shut. What tells sugary water from salty water? | Глаза закрыты. Что отличит сладкую воду от солёной?
+Gözlərin yumuludur. Şəkərli suyu duzlu sudan ayırmağa nə kömək edər? | Your eyes are shut. What tells sugary water from salty water? | Глаза закрыты. Что отличит сладкую воду от солёной?
 dil; qulaq; barmaq; burun | the tongue; the ear; a finger; the nose | язык; ухо; палец; нос
 Onların dadı fərqlidir, dadı isə dil hiss edir. | They differ in taste, and the tongue does the tasting. | Они различаются вкусом, а вкус чувствует язык.
+
+Alma haqqında nəyi yalnız gözlə bilmək olar? | What can only your eyes tell you about an apple? | Что о яблоке можно узнать только глазами?
+qırmızıdır; şirindir; bərkdir; soyuqdur | it is red; it is sweet; it is hard; it is cold | оно красное; оно сладкое; оно твёрдое; оно холодное
+Dadı dil, bərkliyi və soyuğu dəri duyur. Rəngi isə yalnız göz görür. | The tongue finds taste, and the skin feels hard and cold. Only eyes see colour. | Вкус узнаёт язык, твёрдость и холод — кожа. А цвет видят только глаза.
+`,
+  ),
+  ...puzzles(
+    'sense-riddles',
+    4,
+    `
+Burnun tutulub. Nəyi duymaq çətin olar? | Your nose is blocked. What is hard to notice? | У тебя заложен нос. Что трудно заметить?
+gülün ətrini; topun rəngini; zəngin səsini; qarın soyuğunu | a rose’s scent; a ball’s colour; a bell’s ring; the cold of snow | аромат розы; цвет мяча; звон будильника; холод снега
+Ətri burun hiss edir. Burun tutulanda iy ona çatmır. | The nose notices scents. When it is blocked, they cannot get in. | Запахи чувствует нос. Когда он заложен, запах в него не попадает.
+
+Torbada top və kubik var. Baxmadan topu necə taparsan? | A bag holds a ball and a cube. How can you find the ball without looking? | В мешке мяч и кубик. Как найти мяч не глядя?
+toxunmaqla; iyləməklə; dadmaqla; üfürməklə | by touching; by sniffing; by tasting; by blowing | потрогать; понюхать; лизнуть; подуть
+Barmaqlar formanı duyur: topun küncü yoxdur. | Fingers feel shape: a ball has no corners. | Пальцы чувствуют форму: у мяча нет углов.
 `,
   ),
 ];
@@ -73,7 +91,7 @@ saçı səliqəyə salır | tidies hair | приводит волосы в по�
 Hər kəsin öz darağı olmalıdır. | Everyone should have their own. | У каждого она должна быть своя.
 
 diş fırçası | a toothbrush | зубная щётка
-ağızda yemək qalığını təmizləyir | cleans food from the mouth | убирает остатки еды во рту
+ağzı yemək qalığından təmizləyir | cleans food from the mouth | убирает остатки еды во рту
 Dişlərini səhər və axşam fırçala. | Brush in the morning and at night. | Чисти зубы утром и вечером.
 
 dəsmal | a towel | полотенце
@@ -123,12 +141,21 @@ Yolda onun fikrini yayındırma. | Do not distract a driver on the road. | Не 
     2,
     `
 Təhlükəsiz işlər | Safe things to do | Безопасные поступки
-kəmər taxmaq; səki ilə getmək; dəbilqə geyinmək; yaşıl işıqda keçmək | wearing a seat belt; walking on the pavement; wearing a helmet; crossing on green | пристегнуть ремень; идти по тротуару; надеть шлем; переходить на зелёный
+kəmər taxmaq; səki ilə getmək; dəbilqə taxmaq; yaşıl işıqda keçmək | wearing a seat belt; walking on the pavement; wearing a helmet; crossing on green | пристегнуть ремень; идти по тротуару; надеть шлем; переходить на зелёный
 Bu qaydalar səni zədədən qoruyur. | These rules keep you from getting hurt. | Эти правила берегут тебя от травм.
 
 Təhlükəli işlər | Dangerous things to do | Опасные поступки
 kibritlə oynamaq; yolda top oynamaq; pəncərədən sallanmaq; yad adamla getmək | playing with matches; playing ball on the road; leaning out of a window; leaving with a stranger | играть со спичками; играть в мяч на дороге; высовываться из окна; уходить с незнакомцем
 Belə etsən, başına bəla gələ bilər. | Doing this can get you badly hurt. | Так можно попасть в беду.
+`,
+  ),
+  ...puzzles(
+    'safety-puzzles',
+    4,
+    `
+Topun maşın yoluna düşdü. Nə etməlisən? | Your ball rolls onto the road. What should you do? | Твой мяч выкатился на дорогу. Что делать?
+böyükləri çağırmaq; dalınca qaçmaq; dostunu göndərmək; yolda maşın saxlamaq | ask a grown-up; run after it; send a friend for it; step out to stop cars | позвать взрослого; бежать за ним; послать за ним друга; выйти навстречу машине
+Maşın dərhal dayana bilmir. Uşaq yola çıxmamalıdır. | A car cannot stop at once. No child should step onto the road. | Машина не может сразу остановиться. Детям на дорогу выходить нельзя.
 `,
   ),
 ];
@@ -206,7 +233,7 @@ Qida çeynənir, udulur, həzm olunur və qana sorulur. | Food is chewed, swallo
     1,
     `
 Faydalı vərdişlər | Healthy habits | Полезные привычки
-səhər idmanı; vaxtında yatmaq; meyvəni yumaq; otağı havalandırmaq; düz oturmaq | morning exercise; going to bed on time; washing fruit; airing the room; sitting up straight | утренняя зарядка; вовремя ложиться; мыть фрукты; проветривать комнату; сидеть прямо
+səhər idman etmək; vaxtında yatmaq; meyvəni yumaq; otağı havalandırmaq; düz oturmaq | morning exercise; going to bed on time; washing fruit; airing the room; sitting up straight | делать зарядку; вовремя ложиться спать; мыть фрукты; проветривать комнату; сидеть прямо
 Hərəkət, yuxu və təmizlik bədəni gücləndirir. | Movement, sleep and cleanliness keep the body strong. | Движение, сон и чистота укрепляют тело.
 
 Zərərli vərdişlər | Harmful habits | Вредные привычки
@@ -216,10 +243,24 @@ Belə vərdişlər zamanla sağlamlığı pozur. | Such habits damage health ove
   ),
   ...puzzles(
     'organ-puzzles',
+    5,
     `
 Qaçanda ürək niyə tez döyünür? | Why does the heart beat faster when we run? | Почему при беге сердце бьётся чаще?
 əzələlərə çox oksigen lazımdır; qan soyuyur; mədə boşalır; sümüklər ağırlaşır | muscles need more oxygen; the blood is getting colder; the stomach is getting empty; bones get heavier | мышцам нужен кислород; кровь становится холоднее; желудок пустеет; кости становятся тяжелее
 İşləyən əzələlər çox oksigen işlədir, onu isə qan gətirir. | Working muscles use more oxygen, and blood brings it. | Работающие мышцы тратят больше кислорода, а приносит его кровь.
+`,
+  ),
+  ...puzzles(
+    'organ-riddles',
+    4,
+    `
+Qabırğalar hansı orqanları zərbədən qoruyur? | Which organs do the ribs shield from knocks? | Какие органы рёбра защищают от ударов?
+ürəyi və ağciyərləri; beyni və gözləri; dili və qulaqları; beyni və bağırsaqları | heart and lungs; brain and eyes; tongue and ears; brain and intestines | сердце и лёгкие; мозг и глаза; язык и уши; мозг и кишечник
+Qabırğalar sinəni qəfəs kimi əhatə edir. Ürək və ağciyərlər sinədədir. | The ribs form a cage round the chest, where the heart and lungs are. | Рёбра, как клетка, окружают грудь, а в ней находятся сердце и лёгкие.
+
+Əllərin təmiz görünür. Yeməkdən əvvəl onları niyə yumalısan? | Your hands look clean. Why wash them before eating? | Руки выглядят чистыми. Зачем мыть их перед едой?
+mikroblar gözə görünmür; yaş əl yaxşı tutur; sabun yeməyi dadlı edir; su əlləri gücləndirir | germs are invisible; wet hands grip better; soap adds flavour; water makes hands strong | микробов не видно; мокрой рукой удобнее; с мылом вкуснее; вода делает руки сильнее
+Mikroblar çox xırdadır, təmiz görünən əldə də olur. | Germs are too small to see, so they can be on hands that look clean. | Микробы так малы, что бывают и на чистых с виду руках.
 `,
   ),
 ];
@@ -260,6 +301,7 @@ Peyvənd və əl yumaq onu ləngidir. | Vaccines and hand washing slow it. | П�
   ),
   ...puzzles(
     'emergency-puzzles',
+    5,
     `
 Evdə qaz iyi gəlir. Nə etmək olmaz? | You smell gas at home. What must you not do? | Дома пахнет газом. Чего делать нельзя?
 işığı yandırmaq; pəncərəni açmaq; bayıra çıxmaq; böyükləri çağırmaq | switch on the light; open a window; go outside; call for a grown-up | включать свет; открывать окно; выходить на улицу; звать взрослых

@@ -11,7 +11,7 @@ Ora körpü ilə və ya gəmi ilə gedirlər. | It takes a boat or a bridge to g
 
 yarımada | a peninsula | полуостров
 üç tərəfi su olan quru | land with water on three sides | суша с водой с трёх сторон
-Bakı Abşeron yarımadasındadır. | Baku stands on the Absheron one. | Баку стоит на Абшеронском полуострове.
+Bakı Abşeron yarımadasındadır. | Baku stands on the Absheron Peninsula. | Баку стоит на Абшеронском полуострове.
 
 göl | a lake | озеро
 quru ilə əhatələnmiş təbii su hövzəsi | water with land all round it | природный водоём среди суши
@@ -25,11 +25,11 @@ zirvə | a summit | вершина
 dağın ən hündür yeri | the top of a mountain | самая высокая часть горы
 Orada ətəkdən daha soyuq olur. | It is colder there than at the foot. | Там холоднее, чем у подножия.
 
-mənbə | a source | исток
+mənbə | a river’s source | исток
 çayın başlandığı yer | the place where a river begins | место, где начинается река
 Bu, bulaq, göl və ya buzlaq ola bilər. | It may be a spring, a lake or a glacier. | Это может быть родник, озеро или ледник.
 
-mənsəb | a mouth | устье
+mənsəb | a river’s mouth | устье
 çayın töküldüyü yer | the place where a river ends | место, где река заканчивается
 Kür Xəzərə tökülür. | The Kura ends in the Caspian. | Кура впадает в Каспий.
 
@@ -40,6 +40,7 @@ Ona doğru getsən, o uzaqlaşar. | It moves away as you walk towards it. | Ид
   ),
   ...puzzles(
     'direction-puzzles',
+    5,
     `
 Üzün şimala baxır. Sağ tərəfin hansı cəhətdir? | You face north. What is on your right? | Ты стоишь лицом к северу. Что справа?
 şərq; qərb; cənub; şimal | east; west; south; north | восток; запад; юг; север
@@ -48,6 +49,10 @@ Ona doğru getsən, o uzaqlaşar. | It moves away as you walk towards it. | Ид
 Səhər Günəş doğur. Ağacın kölgəsi hansı tərəfə düşür? | The Sun is rising. Which way does a tree’s shadow point? | Солнце восходит. Куда падает тень дерева?
 qərbə; şərqə; cənuba; şimala | west; east; south; north | на запад; на восток; на юг; на север
 Günəş şərqdə doğur, kölgə isə əks tərəfə düşür. | The Sun rises in the east, and a shadow points away from it. | Солнце встаёт на востоке, а тень падает в другую сторону.
+
+Evdən məktəbə şimal-şərqə gedirsən. Evə hansı istiqamətdə qayıdacaqsan? | You walk north-east from home to school. Which way do you walk back? | Из дома в школу ты идёшь на северо-восток. Куда ты пойдёшь обратно?
+cənub-qərbə; cənub-şərqə; şimal-qərbə; şimal-şərqə | south-west; south-east; north-west; north-east | на юго-запад; на юго-восток; на северо-запад; на северо-восток
+Geri yol əks tərəfədir: şimalın əksi cənub, şərqin əksi qərbdir. | The way back is the opposite: south for north, and west for east. | Обратный путь противоположен: вместо севера юг, вместо востока запад.
 `,
   ),
 ];
@@ -100,12 +105,25 @@ Lənkəran | Lankaran | Лянкяран
 Orada iqlim isti və rütubətlidir. | Its climate is warm and wet. | Климат там тёплый и влажный.
 
 Yanardağ | Yanardag | Янардаг
-daim yanan yamacdır | is a hillside that always burns | является вечно горящим склоном
+daim yanan yamacdır | is a hillside that always burns | известен склоном, который всегда горит
 Orada yerdən təbii qaz çıxır. | Natural gas seeps from the ground there. | Там из земли выходит природный газ.
 
 Mingəçevir | Mingachevir | Мингячевир
-böyük su anbarının yanındakı şəhərdir | is a city by a huge reservoir | является городом у большого водохранилища
+böyük su anbarının yanındakı şəhərdir | is a city by a huge reservoir | стоит у большого водохранилища
 Anbarın suyu elektrik verir və tarlaları suvarır. | The water makes electricity and feeds fields. | Эта вода даёт электричество и орошает поля.
+`,
+  ),
+  ...puzzles(
+    'homeland-puzzles',
+    5,
+    `
+Şahdağın zirvəsində qar niyə yayda da qalır? | Why does snow stay on top of Shahdag even in summer? | Почему на вершине Шахдага снег лежит даже летом?
+yuxarıda hava soyuqdur; ora gün işığı düşmür; orada gecə çox uzundur; oraya külək çatmır | the air is cold up high; no sunlight reaches it; nights there are very long; no wind reaches it | наверху холодный воздух; туда не попадает солнце; там очень длинные ночи; туда не доходит ветер
+Yuxarı qalxdıqca hava soyuyur, ona görə qar əriməyə macal tapmır. | Air gets colder with height, so the snow has no time to melt. | С высотой воздух холоднее, поэтому снег не успевает растаять.
+
+Kür qərbdən şərqə axır. Bu, ərazi haqqında nəyi göstərir? | The Kura flows from west to east. What does that say about the land? | Кура течёт с запада на восток. Что это говорит о местности?
+qərb daha hündürdür; şərq daha hündürdür; qərb daha istidir; şərq daha küləklidir | the west is higher; the east is higher; the west is warmer; the east is windier | запад выше; восток выше; на западе теплее; на востоке ветренее
+Su həmişə yuxarıdan aşağı axır. Xəzər sahili ölkənin ən alçaq yeridir. | Water always runs downhill. The Caspian shore is the country’s lowest land. | Вода всегда течёт под уклон. Берег Каспия — самое низкое место страны.
 `,
   ),
 ];
@@ -130,6 +148,15 @@ Xəritədə çaylar mavi xətlə göstərilir. | A map shows rivers as blue line
 Dağlar | Mountains | Горы
 Himalay; Alp; And | Himalayas; Alps; Andes | Гималаи; Альпы; Анды
 Xəritədə dağlar qəhvəyi rənglə göstərilir. | A map shows mountains in brown. | На карте горы показаны коричневым.
+`,
+  ),
+  ...puzzles(
+    'globe-puzzles',
+    4,
+    `
+Şimal qütbündə durmusan. İlk addımın hansı cəhətə olacaq? | You stand at the North Pole. Which way is your first step? | Ты стоишь на Северном полюсе. Куда будет твой первый шаг?
+cənuba; şimala; şərqə; qərbə | south; north; east; west | на юг; на север; на восток; на запад
+Qütb Yerin ən şimal nöqtəsidir. Oradan bütün yollar cənuba gedir. | The pole is the northernmost point of the Earth, so every way from it leads south. | Полюс — самая северная точка Земли, и любой путь от него ведёт на юг.
 `,
   ),
 ];

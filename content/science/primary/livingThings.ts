@@ -20,14 +20,36 @@ Bunlar təbiətdə öz-özünə yaranmır. | These do not appear in nature by th
   ),
   ...puzzles(
     'living-puzzles',
+    5,
     `
 Robot gəzir və danışır. O niyə canlı deyil? | A robot walks and talks. Why is it not alive? | Робот ходит и говорит. Почему он не живой?
 o böyümür; o uçmur; o çox ağırdır; o üzmür | it does not grow; it does not fly; it is very heavy; it does not swim | он не растёт; он не летает; он очень тяжёлый; он не плавает
-Hərəkət etmək azdır. Canlılar böyüyür və çoxalır. | Moving is not enough. Living things grow and have young. | Двигаться мало. Живое растёт и размножается.
+Təkcə hərəkət kifayət deyil. Canlılar böyüyür və çoxalır. | Moving is not enough. Living things grow and have young. | Одного движения мало. Живое растёт и размножается.
 
 Həm pişiyə, həm də gülə nə lazımdır? | What do both a cat and a flower need? | Что нужно и кошке, и цветку?
 su; süd; dibçək; oyuncaq | water; milk; a pot; a toy | вода; молоко; горшок; игрушка
 İkisi də canlıdır. Canlılar susuz yaşaya bilmir. | Both are alive, and living things cannot do without water. | Оба живые, а живое не может без воды.
+
+Hansı əşya əvvəllər canlının bir hissəsi olub? | Which was once part of a living thing? | Что раньше было частью живого?
+taxta qaşıq; şüşə stəkan; dəmir mismar; daş pillə | a wooden spoon; a glass cup; an iron nail; a stone doorstep | деревянная ложка; стеклянная банка; железный гвоздь; каменная ступенька
+Taxtanı ağacdan alırlar, ağac isə canlıdır. | Wood comes from a tree, and a tree is alive. | Древесину дают деревья, а дерево — живое.
+
+Bulud hərəkət edir. Bəs o niyə canlı deyil? | A cloud moves. So why is it not alive? | Облако движется. Почему же оно не живое?
+o qidalanmır; o danışmır; onun ayağı yoxdur; onun gözü yoxdur | it does not feed; it does not talk; it has no legs; it has no eyes | оно не питается; оно не говорит; у него нет ног; у него нет глаз
+Ağac da danışmır, onun da ayağı və gözü yoxdur. Amma bütün canlılar qidalanır. | A tree has no voice, legs or eyes either. But every living thing feeds. | У дерева тоже нет голоса, ног и глаз. Но всё живое питается.
+`,
+  ),
+  ...puzzles(
+    'living-riddles',
+    4,
+    `
+Hansı yerimir, amma canlıdır? | Which cannot walk, but is alive? | Что не ходит, но живое?
+qızılgül kolu; çay daşı; qar adamı; oyuncaq ayı | a rose bush; a pebble; a snowman; a teddy bear | куст розы; речной камень; снеговик; плюшевый мишка
+Bitkilər yerimir, amma su içir və böyüyür. | Plants do not walk, but they take in water and grow. | Растения не ходят, но пьют воду и растут.
+
+Hansı bir ildən sonra daha böyük olacaq? | Which will be bigger in a year? | Кто или что через год станет больше?
+pişik balası; oyuncaq pişik; rezin top; kərpic | a kitten; a toy cat; a ball; a brick | котёнок; плюшевый кот; мяч; кирпич
+Pişik balası canlıdır, ona görə böyüyür. | A kitten is alive, so it grows. | Котёнок живой, поэтому он растёт.
 `,
   ),
 ];
@@ -42,7 +64,7 @@ inək; qoyun; at; toyuq; keçi; eşşək | cow; sheep; horse; hen; goat; donkey 
 Onları insanlar saxlayır və yemləyir. | People keep them and feed them. | Их держат и кормят люди.
 
 Vəhşi heyvanlar | Wild animals | Дикие животные
-canavar; tülkü; ayı; kirpi; dələ; şir | wolf; fox; bear; hedgehog; squirrel; lion | волк; лиса; медведь; ёж; белка; лев
+canavar; tülkü; ayı; kirpi; sincab; şir | wolf; fox; bear; hedgehog; squirrel; lion | волк; лиса; медведь; ёж; белка; лев
 Onlar yemi və yuvanı özləri tapır. | They find their own food and shelter. | Они сами находят еду и жильё.
 `,
   ),
@@ -78,6 +100,19 @@ Qabığın altında həşərat axtarır. | It looks for insects under the bark. 
 dəvə | a camel | верблюд
 hürgücündə piy saxlayır | stores fat in a hump | запасает жир в горбу
 Səhrada yem az olur. | Food is scarce in the desert. | В пустыне мало еды.
+`,
+  ),
+  ...puzzles(
+    'animal-puzzles',
+    5,
+    `
+Tısbağa çanağına girir, kirpi yumrulanır. Niyə? | A tortoise pulls into its shell, and a hedgehog curls up. Why? | Черепаха уходит в панцирь, а ёж сворачивается. Зачем?
+qorunmaq üçün; yem tapmaq üçün; tez qaçmaq üçün; üzmək üçün | to stay safe; to find food; to run faster; to swim | чтобы спастись; чтобы найти еду; чтобы убежать; чтобы плавать
+Düşmən bərk çanağı və iti iynələri dişləyə bilmir. | An enemy cannot bite through a hard shell or sharp spines. | Врагу не прокусить твёрдый панцирь и острые иголки.
+
+Quşun ayaqları avara oxşayır. O, yemini harada axtarır? | A bird has feet like paddles. Where does it look for food? | У птицы лапы как вёсла. Где она ищет еду?
+göldə; ağacda; səhrada; damda | on a pond; in a tree; in a desert; on a roof | в пруду; на дереве; в пустыне; на крыше
+Belə ayaqlarla üzmək rahatdır. Ördəyin ayaqları da belədir. | Such feet are good for swimming. A duck has them. | Такими лапами удобно грести. Они есть у утки.
 `,
   ),
 ];
@@ -156,14 +191,36 @@ Otların gövdəsi yumşaq və yaşıl olur. | Their stems are soft and green. |
   ),
   ...puzzles(
     'plant-puzzles',
+    5,
     `
 Hansı lobya toxumu cücərəcək? | Which bean seed will sprout? | Какое семя фасоли прорастёт?
-isti yerdə, nəm; isti yerdə, quru; dondurucuda, nəm; dondurucuda, quru | warm and damp; warm and dry; frozen and damp; frozen and dry | влажное в тепле; сухое в тепле; влажное на морозе; сухое на морозе
+istidəki nəm toxum; istidəki quru toxum; şaxtadakı nəm toxum; şaxtadakı quru toxum | warm and damp; warm and dry; frozen and damp; frozen and dry | влажное в тепле; сухое в тепле; влажное на морозе; сухое на морозе
 Toxuma həm su, həm də istilik lazımdır. | A seed needs both water and warmth. | Семени нужны и вода, и тепло.
 
 Gülü suladılar, amma şkafda saxladılar. O saraldı. Ona nə çatmadı? | A plant was watered but kept in a cupboard. It turned yellow. What did it lack? | Цветок поливали, но держали в шкафу. Он пожелтел. Чего ему не хватило?
 işıq; su; torpaq; külək | light; water; soil; wind | света; воды; почвы; ветра
 Yarpaqlar yalnız işıqda yaşıl qalır və qida hazırlayır. | Leaves stay green and make food only in light. | Листья остаются зелёными и создают пищу только на свету.
+
+Alma ağacının bütün çiçəklərini şaxta vurdu. Bu il nə olmayacaq? | Frost killed all the flowers on an apple tree. What will it lack this year? | Мороз погубил все цветки яблони. Чего на ней не будет в этом году?
+meyvə; yarpaq; budaq; kök | fruit; leaves; branches; roots | плодов; листьев; веток; корней
+Alma çiçəyin yerində yaranır. Çiçək yoxdursa, alma da olmaz. | An apple forms where a flower was. No flowers means no apples. | Яблоко вырастает на месте цветка. Нет цветков — нет и яблок.
+
+Ağ gülü mavi suya qoydular. Ləçəklər niyə mavi oldu? | A white flower stood in blue water. Why did its petals turn blue? | Белый цветок поставили в синюю воду. Почему лепестки посинели?
+su gövdə ilə qalxdı; gül soyuqdan üşüdü; gülə işıq çatmadı; gül tez qocaldı | water rose up the stem; the flower got too cold; it had too little light; the flower grew old | вода поднялась по стеблю; цветку стало очень холодно; ему не хватило света; цветок состарился
+Gövdə suyu ləçəklərə çatdırır, boya da onunla birlikdə qalxır. | The stem carries water to the petals, and the dye goes with it. | Стебель несёт воду к лепесткам, а вместе с ней и краску.
+`,
+  ),
+  ...puzzles(
+    'plant-riddles',
+    4,
+    `
+Zəncirotunun toxumunda niyə yüngül tükcüklər var? | Why does a dandelion seed have light fluff? | Зачем семени одуванчика лёгкие пушинки?
+küləklə uçmaq üçün; isinmək üçün; arı çağırmaq üçün; suya batmaq üçün | to ride the wind; to keep warm; to call the bees; to sink in water | чтобы лететь по ветру; чтобы греться; чтобы приманивать пчёл; чтобы тонуть в воде
+Külək toxumu uzağa aparır, orada yeni bitki bitir. | The wind carries the seed away, and a new plant grows there. | Ветер уносит семя далеко, и там вырастает новое растение.
+
+Alaq otunun yarpaqlarını qopardılar, o yenə bitdi. Torpaqda nə qalmışdı? | A weed’s leaves were torn off, but it grew back. What had stayed in the soil? | У сорняка оборвали листья, но он вырос снова. Что осталось в земле?
+kökü; çiçəyi; ləçəyi; tozcuğu | its root; its flower; its petal; its pollen | корень; цветок; лепесток; пыльца
+Kökdə qida ehtiyatı var, ondan təzə yarpaqlar çıxır. | The root stores food, and new leaves grow from it. | В корне есть запас пищи, и от него растут новые листья.
 `,
   ),
 ];
@@ -204,7 +261,7 @@ qoyunun balası | a baby sheep | детёныш овцы
 
 dayça | a foal | жеребёнок
 atın balası | a baby horse | детёныш лошади
-Doğulduğu gün ayağa durur. | It stands up on the day it is born. | Он встаёт на ноги в день рождения.
+Doğulduğu gün ayağa durur. | It stands up on the day it is born. | Он встаёт на ноги в первый же день.
 
 küçük | a puppy | щенок
 itin balası | a baby dog | детёныш собаки
@@ -230,6 +287,32 @@ Tırtıl yeyib böyüyür, pupun içində isə qanadlar yaranır. | The caterpil
 Lobyanı əkirik | We plant a bean | Сажаем фасоль
 toxum; cücərti; çiçək; meyvə | seed; sprout; flower; pod | семя; росток; цветок; плод
 Meyvə çiçəyin yerində yaranır. | A pod forms where a flower was. | Плод появляется на месте цветка.
+`,
+  ),
+  ...puzzles(
+    'animal-kind-puzzles',
+    5,
+    `
+Heyvan uçur və balasına süd verir. O hansı qrupdandır? | An animal flies and feeds its young on milk. Which group is it in? | Животное летает и кормит детёнышей молоком. Из какой оно группы?
+məməlilər; quşlar; həşəratlar; balıqlar | mammals; birds; insects; fish | звери; птицы; насекомые; рыбы
+Balasına yalnız məməlilər süd verir. Bu, yarasadır. | Only mammals feed their young on milk. This one is a bat. | Молоком кормят только звери. Это летучая мышь.
+
+Bütün quşlar haqqında nə demək olar? | What is true of all birds? | Что верно для всех птиц?
+lələkləri var; uça bilirlər; üzə bilirlər; ağacda yaşayırlar | they have feathers; they can fly; they can swim; they all nest in trees | у них есть перья; они умеют летать; они умеют плавать; они живут на деревьях
+Pinqvin uçmur, sərçə üzmür. Lələk isə hər quşda var. | A penguin cannot fly and a sparrow cannot swim. But every bird has feathers. | Пингвин не летает, воробей не плавает. А перья есть у каждой птицы.
+
+Hörümçək niyə həşərat deyil? | Why is a spider not an insect? | Почему паук — не насекомое?
+səkkiz ayağı var; altı ayağı var; çox balacadır; milçək ovlayır | it has eight legs; it has six legs; it is far too small; it catches flies | у него восемь ног; у него шесть ног; он слишком маленький; он ловит мух
+Həşəratın altı ayağı olur, hörümçəyin isə səkkiz. | An insect has six legs, but a spider has eight. | У насекомого шесть ног, а у паука восемь.
+`,
+  ),
+  ...puzzles(
+    'animal-kind-riddles',
+    4,
+    `
+Bağda bütün tırtıllar yox olsa, sonra kim azalar? | If all the caterpillars in a garden vanished, what would there later be fewer of? | Если в саду исчезнут все гусеницы, кого потом станет меньше?
+kəpənəklər; ilbizlər; soxulcanlar; bal arıları | butterflies; snails; earthworms; honeybees | бабочек; улиток; червей; пчёл
+Hər kəpənək əvvəlcə tırtıl olur. | Every butterfly starts out as a caterpillar. | Каждая бабочка сначала бывает гусеницей.
 `,
   ),
 ];
@@ -263,10 +346,19 @@ Ox qidadan onu yeyənə doğru yönəlir. | An arrow points from the food to its
   ),
   ...puzzles(
     'food-chain-puzzles',
+    5,
     `
 Buğda → siçan → bayquş. Bayquşlar yox olsa, əvvəlcə nə baş verər? | Wheat → mouse → owl. What happens first if the owls disappear? | Пшеница → мышь → сова. Что случится сначала, если совы исчезнут?
 siçan çoxalar; siçan azalar; buğda çoxalar; heç nə dəyişməz | more mice; fewer mice; more wheat; nothing changes | мышей станет больше; мышей станет меньше; пшеницы станет больше; ничего не изменится
 Siçanları ovlayan olmaz, onlar çoxalıb daha çox buğda yeyər. | With no hunter the mice multiply and eat more wheat. | Без охотника мыши размножатся и съедят больше пшеницы.
+
+Canavar ot yemir. Bəs ot qurusa, o niyə ac qalar? | A wolf eats no grass. So why would it go hungry if the grass died? | Волк не ест траву. Почему же он останется голодным, если трава погибнет?
+ovu azalar; ovu çoxalar; dişləri kütləşər; iy bilməz | its prey would starve; its prey would multiply; its teeth would be blunt; it could not smell | добычи станет меньше; добычи станет больше; у него затупятся зубы; он потеряет нюх
+Canavar ot yeyən heyvanları ovlayır. Ot olmasa, onlar da olmaz. | A wolf hunts plant eaters. Without grass they would be gone too. | Волк охотится на травоядных. Не будет травы — не станет и их.
+
+Kəllədə uzun, iti köpək dişləri var. Bu heyvan, çox güman, nə yeyirdi? | A skull has long, sharp fangs. What did the animal most likely eat? | В черепе длинные острые клыки. Чем, скорее всего, питался этот зверь?
+ət; ot; dən; yarpaq | meat; grass; grain; leaves | мясом; травой; зерном; листьями
+İti dişlər ovu tutmaq üçündür. Otu isə yastı dişlərlə üyüdürlər. | Fangs are for gripping prey. Plants are ground with flat teeth. | Клыками хватают добычу. А растения перетирают плоскими зубами.
 `,
   ),
 ];
@@ -323,6 +415,32 @@ ovu parçalayır | tears up prey | разрывает добычу
 Yırtıcı quşların dişi yoxdur. | Birds of prey have no teeth. | У хищных птиц нет зубов.
 `,
   ),
+  ...puzzles(
+    'vertebrate-puzzles',
+    5,
+    `
+Delfin niyə tez-tez suyun üzünə çıxır? | Why does a dolphin keep coming up to the surface? | Зачем дельфин то и дело всплывает?
+nəfəs almaq üçün; su içmək üçün; günəşdə isinmək üçün; qurulanmaq üçün | to breathe air; to drink water; to warm up in the sun; to dry off | чтобы вдохнуть; чтобы попить; чтобы погреться; чтобы обсохнуть
+Delfin məməlidir: onun qəlsəməsi yox, ağciyəri var. | A dolphin is a mammal: it has lungs, not gills. | Дельфин — млекопитающее: у него лёгкие, а не жабры.
+
+Heyvanın dərisi quru və pulcuqludur, o, quruda yumurta qoyur, lələyi yoxdur. O hansı qrupdandır? | An animal has dry scales and no feathers, and lays eggs on land. Which group is it in? | У животного сухая чешуя, нет перьев, а яйца оно откладывает на суше. Из какой оно группы?
+sürünənlər; balıqlar; suda-quruda yaşayanlar; quşlar | reptiles; fish; amphibians; birds | пресмыкающиеся; рыбы; земноводные; птицы
+Balıq suda kürü tökür, qurbağanın pulcuğu yoxdur, quşun isə lələyi var. | Fish spawn in water, amphibians have no scales, and birds have feathers. | Рыбы мечут икру в воде, у земноводных нет чешуи, а у птиц есть перья.
+`,
+  ),
+  ...puzzles(
+    'vertebrate-riddles',
+    4,
+    `
+Kərtənkələ səhərlər niyə isti daşın üstündə uzanır? | Why does a lizard lie on a warm stone in the morning? | Зачем ящерица утром лежит на тёплом камне?
+isinmək üçün; gizlənmək üçün; su toplamaq üçün; qaralmaq üçün | to warm up; to hide; to collect water; to get a tan | чтобы согреться; чтобы спрятаться; чтобы собрать воду; чтобы загореть
+Sürünənlər istiliyi ətrafdan alır. Soyuqda onlar ləng olur. | Reptiles get their heat from outside, and are slow when cold. | Пресмыкающиеся получают тепло извне, а в холоде они вялые.
+
+Meşədəki bütün gölməçələr qurudu. Kim artıq çoxala bilməz? | All the ponds in a wood have dried up. Which animal can no longer breed? | В лесу высохли все пруды. Кто больше не сможет размножаться?
+qurbağa; kərtənkələ; kirpi; bayquş | frog; lizard; hedgehog; owl | лягушка; ящерица; ёж; сова
+Qurbağa kürüsünü suya tökür, çömçəquyruqlar da suda böyüyür. | A frog lays its eggs in water, and its tadpoles grow there. | Лягушка откладывает икру в воду, там же растут головастики.
+`,
+  ),
 ];
 
 export const HABITATS = [
@@ -335,16 +453,25 @@ dəvə; fenek tülküsü; ərəbdovşanı | camel; fennec fox; jerboa | верб
 Onlar çox az su ilə yaşaya bilir. | They can live on very little water. | Им хватает очень малого количества воды.
 
 Meşə heyvanları | Forest animals | Животные леса
-dələ; ağacdələn; porsuq; vaşaq | squirrel; woodpecker; badger; lynx | белка; дятел; барсук; рысь
+sincab; ağacdələn; porsuq; vaşaq | squirrel; woodpecker; badger; lynx | белка; дятел; барсук; рысь
 Ağaclar onlara yem və sığınacaq verir. | Trees give them food and shelter. | Лес даёт им пищу и укрытие.
 
 Tundra heyvanları | Tundra animals | Животные тундры
-şimal maralı; şimal tülküsü; lemminq | reindeer; Arctic fox; lemming | северный олень; песец; лемминг
+müşk öküzü; şimal tülküsü; lemminq | musk ox; Arctic fox; lemming | овцебык; песец; лемминг
 Sıx xəz onları şaxtadan qoruyur. | Dense fur protects them from frost. | Густой мех защищает их от мороза.
 
 Savanna heyvanları | Savanna animals | Животные саванны
 zebr; zürafə; şir | zebra; giraffe; lion | зебра; жираф; лев
 Onlar Afrikanın isti, otlu düzlərində yaşayır. | They live on the hot, grassy plains of Africa. | Они живут на жарких травянистых равнинах Африки.
+`,
+  ),
+  ...puzzles(
+    'habitat-puzzles',
+    5,
+    `
+Səhra tülküsü fenekin iri qulaqları ona istidə necə kömək edir? | How do a fennec fox’s huge ears help it in the desert heat? | Как огромные уши помогают фенеку в жару?
+istiliyi xaric edir; su ehtiyatı saxlayır; piy toplayır; bədəni qızdırır | they give off heat; they store water; they store up fat; they keep it warm | отдают лишнее тепло; запасают воду; накапливают жир; согревают всё тело
+İri qulaqlardan axan qan soyuyur. Şimal tülküsünün qulaqları isə istini saxlamaq üçün balacadır. | Blood cools as it flows through big ears. An Arctic fox has small ones, to save heat. | В больших ушах кровь остывает. А у песца уши маленькие, чтобы беречь тепло.
 `,
   ),
 ];

@@ -22,6 +22,19 @@ armudu stəkan; akvarium; güzgü | armudu tea cup; aquarium; mirror | стак�
 Şüşə hamardır və asan sınır. | Glass is smooth and breaks easily. | Стекло гладкое и легко бьётся.
 `,
   ),
+  ...puzzles(
+    'material-puzzles',
+    5,
+    `
+Tavanın dəstəyini niyə taxtadan düzəldirlər? | Why is a pan’s handle made of wood? | Почему ручку сковороды делают из дерева?
+taxta gec qızır; taxta tez qızır; taxta yanmır; taxta çox ağırdır | wood heats slowly; wood heats quickly; wood cannot burn; wood is very heavy | дерево медленно греется; дерево быстро греется; дерево не горит; дерево очень тяжёлое
+Taxta istini pis keçirir, ona görə əl yanmır. | Heat passes poorly through wood, so your hand is not burnt. | Дерево плохо проводит тепло, поэтому рука не обжигается.
+
+Pəncərə işığı buraxmalı, yağışı isə buraxmamalıdır. Hansı material yarayar? | A window must let light in and keep rain out. Which material will do? | Окно должно пропускать свет, но не дождь. Что подойдёт?
+şüşə; tor; taxta; dəmir | glass; netting; wood; iron | стекло; сетка; доска; железо
+Tor suyu buraxır, taxta və dəmir işığı buraxmır. Şüşə hər iki işi görür. | Netting lets water in, and wood and iron block light. Glass does both jobs. | Сетка пропускает воду, доска и железо не пропускают свет. А стекло подходит.
+`,
+  ),
 ];
 
 export const TRANSPORT = [
@@ -123,6 +136,7 @@ Su buxarlanır, yuxarıda soyuyur, yağır və dənizə qayıdır. | Water evapo
   ),
   ...puzzles(
     'water-puzzles',
+    5,
     `
 Yaş köynək hansı havada daha tez quruyar? | In which weather does a wet shirt dry fastest? | В какую погоду мокрая рубашка высохнет быстрее?
 isti, küləkli; isti, küləksiz; soyuq, küləkli; soyuq, küləksiz | hot and windy; hot and still; cold and windy; cold and still | в жару с ветром; в жару без ветра; в холод с ветром; в холод без ветра
@@ -131,6 +145,27 @@ isti, küləkli; isti, küləksiz; soyuq, küləkli; soyuq, küləksiz | hot and
 Su ilə dolu şüşə qab şaxtada niyə çatlayır? | Why does a full bottle of water crack in a frost? | Почему полная бутылка воды лопается на морозе?
 buz daha çox yer tutur; buz daha az yer tutur; buz sudan ağırdır; su buxarlanır | ice takes more room; ice takes less room; ice is much heavier; the water evaporates | лёд занимает больше места; лёд занимает меньше места; лёд намного тяжелее воды; вода испаряется
 Buz əmələ gəldiyi sudan çox yer tutur və qabı itələyir. | Water expands as it freezes and pushes on the glass. | Замерзая, вода расширяется и давит на стекло.
+
+Soyuq su stəkanının çölü tərlədi. Bu damcılar haradan gəldi? | Drops appear on the outside of a glass of cold water. Where are they from? | Стакан с холодной водой запотел снаружи. Откуда капли?
+havadan; stəkanın içindən; şüşənin özündən; masadan | from the air; from inside the glass; from the glass itself; from the table | из воздуха; изнутри стакана; из самого стекла; со стола
+Havadakı buxar soyuq şüşəyə dəyib suya çevrilir. | Vapour in the air touches the cold glass and turns into water. | Пар из воздуха касается холодного стекла и превращается в воду.
+
+Boş stəkanı ağzı aşağı, əymədən suya batırdılar. O niyə dolmadı? | An empty glass is pushed straight down into water, mouth first. Why does it not fill? | Пустой стакан ровно опустили в воду вверх дном. Почему он не наполнился?
+içində hava var; su çox soyuqdur; şüşə suyu itələyir; su çox yüngüldür | it holds air; the water is cold; glass repels water; water is too light | в нём есть воздух; вода холодная; стекло отталкивает воду; вода слишком лёгкая
+Stəkan əslində boş deyil. Hava yer tutur və suyu içəri buraxmır. | The glass is not really empty. Air takes up room and keeps the water out. | На самом деле стакан не пуст. Воздух занимает место и не пускает воду.
+`,
+  ),
+  ...puzzles(
+    'water-riddles',
+    4,
+    `
+Eyni qədər su hansı qabda daha tez quruyar? | In which will the same amount of water dry up first? | Где одно и то же количество воды высохнет быстрее?
+enli boşqabda; dar stəkanda; açıq butulkada; ağzı bağlı bankada | a wide plate; a narrow glass; an open bottle; a shut jar | в широкой тарелке; в узком стакане; в открытой бутылке; в закрытой банке
+Su səthdən buxarlanır. Səth geniş olanda o, tez quruyur. | Water evaporates from its surface. The wider that is, the faster it dries. | Вода испаряется с поверхности. Чем она шире, тем быстрее вода высыхает.
+
+Duzlu suyu nəlbəkidə saxladılar, su qurudu. Nəlbəkidə nə qaldı? | Salty water is left in a saucer until it dries. What remains? | Солёную воду оставили в блюдце, и она высохла. Что осталось?
+duz; buz; şəkər; heç nə | salt; ice; sugar; nothing | соль; лёд; сахар; ничего
+Yalnız su buxarlanır, duz isə yerində qalır. | Only the water evaporates, and the salt stays behind. | Испаряется только вода, а соль остаётся.
 `,
   ),
 ];
@@ -179,7 +214,7 @@ yun; ipək; yumurta; dəri | wool; silk; egg; leather | шерсть; шёлк; 
 Onları qoyun, ipəkqurdu, toyuq və inək verir. | Sheep, silkworms, hens and cattle give them. | Их дают овцы, шелкопряды, куры и коровы.
 
 Yerdən çıxarılanlar | Dug from the ground | Добывают из земли
-mərmər; qızıl; daş kömür; qranit | marble; gold; coal; granite | мрамор; золото; уголь; гранит
+mərmər; qızıl; dəmir filizi; qranit | marble; gold; iron ore; granite | мрамор; золото; железная руда; гранит
 Bunlar faydalı qazıntılardır. | These are mineral resources. | Это полезные ископаемые.
 `,
   ),
@@ -195,8 +230,17 @@ ağac əkmək; quşlara dən səpmək; suya qənaət etmək; kağızı təkrar e
 Belə işlər canlıları və sərvətləri qoruyur. | Such acts protect living things and resources. | Такие дела берегут живое и богатства природы.
 
 Təbiətə zərər | Harming nature | Вред природе
-yuva dağıtmaq; quru otu yandırmaq; çaya zibil atmaq; nadir gülləri dərmək; budaqları sındırmaq | wrecking nests; burning dry grass; littering a river; picking rare flowers; snapping branches | разорение гнёзд; поджог сухой травы; сброс мусора в реку; сбор редких цветов; ломание веток
+yuva dağıtmaq; quru otu yandırmaq; çaya zibil atmaq; nadir gülləri dərmək; budaqları sındırmaq | wrecking nests; burning dry grass; littering a river; picking rare flowers; snapping branches | разорение гнёзд; поджог сухой травы; сброс мусора в реку; сбор редких цветов; обламывание веток
 Bundan canlılar və onların yaşayış yeri məhv olur. | This destroys living things and their homes. | От этого гибнут живые существа и их дома.
+`,
+  ),
+  ...puzzles(
+    'litter-puzzles',
+    4,
+    `
+Bunları torpağa basdırdılar. Bir ildən sonra hansı, demək olar ki, dəyişməyəcək? | These were buried in soil. Which will be almost unchanged after a year? | Всё это закопали в землю. Что почти не изменится за год?
+plastik qapaq; alma qabığı; kağız salfet; çörək parçası | a plastic lid; apple peel; a paper napkin; a crust of bread | пластиковая крышка; яблочная кожура; бумажная салфетка; хлебная корка
+Torpaqdakı canlılar yeməyi və kağızı çürüdür, plastiki isə yox. | Living things in the soil rot food and paper, but not plastic. | Обитатели почвы разлагают пищу и бумагу, а пластик — нет.
 `,
   ),
 ];

@@ -35,6 +35,15 @@ körpə; məktəbli; tələbə; baba | baby; schoolchild; university student; gr
 İllər keçdikcə insan yaşa dolur. | We get older with every year. | С каждым годом человек становится старше.
 `,
   ),
+  ...puzzles(
+    'season-riddles',
+    5,
+    `
+Qar əriyib, tumurcuqlar açır. Bundan sonra hansı fəsil gələcək? | The snow has melted and buds are opening. Which season comes after this one? | Снег растаял, раскрываются почки. Какое время года будет следующим?
+yay; yaz; payız; qış | summer; spring; autumn; winter | лето; весна; осень; зима
+Tumurcuqlar yazda açır. Yazdan sonra yay gəlir. | Buds open in spring. After spring comes summer. | Почки раскрываются весной. После весны приходит лето.
+`,
+  ),
 ];
 
 export const CALENDAR = [
@@ -88,6 +97,15 @@ buluddakı nəhəng qığılcım | a giant spark in a cloud | огромная �
 Ondan sonra göy guruldayır. | Thunder follows it. | За ней следует гром.
 `,
   ),
+  ...puzzles(
+    'weather-puzzles',
+    4,
+    `
+Göyqurşağını nə vaxt görmək olar? | When can you see a rainbow? | Когда можно увидеть радугу?
+günəşli yağışda; qaranlıq, yağışlı gecədə; quru, günəşli gündə; qarlı gecədə | in sun and rain; on a dark, rainy night; on a dry, sunny day; on a snowy night | в дождь при солнце; в тёмную дождливую ночь; в сухой ясный день; в снежную ночь
+Bunun üçün həm Günəş işığı, həm də su damcıları lazımdır. | It takes both sunlight and drops of water. | Для неё нужны и солнечный свет, и капли воды.
+`,
+  ),
 ];
 
 export const SKY = [
@@ -97,7 +115,7 @@ export const SKY = [
     ASK.thing,
     `
 Günəş | the Sun | Солнце
-gündüz bizə işıq və isti verir | lights and warms our days | днём даёт нам свет и тепло
+gündüz bizə işıq və istilik verir | lights and warms our days | днём даёт нам свет и тепло
 O bizə ən yaxın ulduzdur. | It is our nearest star. | Это ближайшая к нам звезда.
 
 Ay | the Moon | Луна
@@ -165,10 +183,24 @@ Merkuri; Venera; Yer; Mars; Yupiter; Saturn; Uran; Neptun | Mercury; Venus; Eart
   ),
   ...puzzles(
     'sky-puzzles',
+    5,
     `
 Gecə və gündüz niyə növbələşir? | Why do day and night take turns? | Почему сменяются день и ночь?
 Yer öz oxu ətrafında fırlanır; Günəş Yerin ətrafında dolanır; Ay Günəşi örtür; buludlar Günəşi örtür | the Earth spins; the Sun circles the Earth; the Moon hides the Sun; clouds hide the Sun | Земля вращается вокруг оси; Солнце ходит вокруг Земли; Луна закрывает Солнце; облака закрывают Солнце
 Yerin Günəşə baxan tərəfində gündüz, o biri tərəfində gecə olur. | It is day on the side facing the Sun and night on the other. | На стороне, обращённой к Солнцу, день, а на другой — ночь.
+
+Bu planetlərdən hansında il Yerdəkindən qısadır? | On which of these planets is a year shorter than on Earth? | На какой из этих планет год короче земного?
+Venera; Mars; Yupiter; Saturn | Venus; Mars; Jupiter; Saturn | Венера; Марс; Юпитер; Сатурн
+Günəşə yaxın planet onun ətrafında daha tez dövr edir. Bunlardan yalnız Venera Günəşə Yerdən yaxındır. | A planet nearer the Sun goes round it sooner. Of these, only Venus is nearer than Earth. | Чем ближе планета к Солнцу, тем быстрее она его обходит. Из них ближе Земли только Венера.
+`,
+  ),
+  ...puzzles(
+    'sky-riddles',
+    4,
+    `
+Günəş niyə başqa ulduzlardan böyük görünür? | Why does the Sun look bigger than the other stars? | Почему Солнце кажется больше других звёзд?
+o bizə ən yaxındır; o ən böyük ulduzdur; o ən isti ulduzdur; o ən qocadır | it is the nearest; it is the largest; it is the hottest; it is the oldest | оно ближе всех; оно крупнее всех; оно горячее всех; оно старше всех
+Bir çox ulduz Günəşdən böyükdür, amma çox uzaqda olduğu üçün nöqtə kimi görünür. | Many stars are larger than the Sun, but so far away that they look like dots. | Многие звёзды больше Солнца, но так далеки, что кажутся точками.
 `,
   ),
 ];
