@@ -1,5 +1,5 @@
-import { useSyncExternalStore } from 'react';
 import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
+import { create } from 'zustand';
 
 import { browserTextScale } from './browserTextScale';
 import { typeScale, type TextVariant } from './metrics';
@@ -10,15 +10,12 @@ export * from './metrics';
 export * from './palette';
 export * from './typeface';
 
-function watchScheme(onChange: () => void) {
-  const watch = Appearance.addChangeListener(onChange);
-  return () => watch.remove();
-}
+// Not useColorScheme, which reads the browser's setting at every render: a read just after a change
+// keeps Chromium from announcing it, and half of the screen stays in the old colours.
+const useIsDark = create(() => Appearance.getColorScheme() === 'dark');
+Appearance.addChangeListener(({ colorScheme }) => useIsDark.setState(colorScheme === 'dark'));
 
-const readScheme = () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
-
-/** On the web, useColorScheme subscribes anew at each render and can miss the change. */
-export const useScheme = () => useSyncExternalStore(watchScheme, readScheme);
+export const useScheme = () => (useIsDark() ? 'dark' : 'light');
 
 export const usePalette = (): Palette => palettes[useScheme()];
 

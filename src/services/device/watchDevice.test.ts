@@ -4,7 +4,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { watchDevice } from './watchDevice';
 
 jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 
 test('NetInfo is told not to call Google before anything listens, and reports the connection', () => {
