@@ -64,15 +64,6 @@ const childCard = z.object({
 });
 export type ChildCard = z.infer<typeof childCard>;
 
-const family = z.object({
-  profile: parentProfile,
-  /** Oldest link first. */
-  children: z.array(childCard),
-  /** The viewer's own requests that are pending or were declined; `leave` clears one. */
-  requests: z.array(z.extend(linkState, { createdAt: instant })),
-});
-export type Family = z.infer<typeof family>;
-
 /** `correct` of the last `answered` answers were right. */
 const weakTopic = z.object({
   topicId: uuid,
@@ -82,6 +73,21 @@ const weakTopic = z.object({
   answered: z.int(),
 });
 export type WeakTopic = z.infer<typeof weakTopic>;
+
+/** `percent` is the dashboard's, and `weakestTopic` the first of its weak topics. */
+const cardWithGlance = z.extend(childCard, {
+  percent: z.nullable(z.int()),
+  weakestTopic: z.nullable(weakTopic),
+});
+
+const family = z.object({
+  profile: parentProfile,
+  /** Oldest link first. */
+  children: z.array(cardWithGlance),
+  /** The viewer's own requests that are pending or were declined; `leave` clears one. */
+  requests: z.array(z.extend(linkState, { createdAt: instant })),
+});
+export type Family = z.infer<typeof family>;
 
 const dashboard = z.extend(progressFigures, {
   child: childCard,

@@ -4,7 +4,7 @@ import type { linkRoutes } from '../../../contract/api/links';
 import type { placeRoutes } from '../../../contract/api/places';
 import { REGIONS } from '../rules/regions';
 import { redeemPurchase } from '../services/family/accessGrants';
-import { listCards, readFamily } from '../services/family/cards';
+import { listCards } from '../services/family/cards';
 import {
   addChild,
   answerSchoolYear,
@@ -13,6 +13,7 @@ import {
   resetChildPassword,
 } from '../services/family/childProfiles';
 import { readDashboard, readMistakes } from '../services/family/dashboard';
+import { readFamily } from '../services/family/parentHome';
 import { suggestSchools } from '../services/family/schools';
 import { decideLink, makeLinkCode, redeemLinkCode } from '../services/family/secondParents';
 import type { ChildCall } from '../services/family/visibility';
@@ -32,7 +33,8 @@ export const familyHandlers: Handlers<keyof FamilyRoutes> = {
   'GET /regions': async (_context, call) => REGIONS[await call.language()],
   'GET /schools': (context, { query }) => suggestSchools(context, query.cityId, query.q),
 
-  'GET /family': (context, { caller }) => readFamily(context, caller.id),
+  'GET /family': async (context, call) =>
+    readFamily(context, call.caller.id, await call.language()),
   'GET /children': (context, { caller }) => listCards(context, caller.id),
   'POST /children': (context, { caller, body }) => addChild(context, caller.id, body),
   'PATCH /children/:id': (context, call) => editChild(context, about(call), call.body),

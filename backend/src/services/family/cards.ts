@@ -1,12 +1,11 @@
 import { and, eq, inArray, ne } from 'drizzle-orm';
-import type { ChildCard, Family } from '../../../../contract/api/children';
+import type { ChildCard } from '../../../../contract/api/children';
 import type { LinkedParent } from '../../../../contract/api/links';
 import { GRADES } from '../../../../contract/curriculum';
 import { parentLinks, parents } from '../../db/schema';
 import { accessOn } from '../../rules/access';
 import { bakuDay, termOn } from '../../rules/calendar';
 import { streakOn } from '../../rules/streak';
-import { profileOf, signedInParent } from '../accounts/parentAccount';
 import { gradeOverdue } from '../attempts/grading';
 import type { Context } from '../context';
 import { finishedRounds, type RoundSummary } from '../progress/figures';
@@ -101,21 +100,4 @@ export async function readCard(
   { parentId, childId }: ChildCall,
 ): Promise<ChildCard> {
   return orRefuse((await listCards(context, parentId, childId))[0], 'not_found');
-}
-
-export async function readFamily(context: Context, parentId: string): Promise<Family> {
-  const { id, status, createdAt } = parentLinks;
-  const requests = await context.database.orm
-    .select({ id, status, createdAt })
-    .from(parentLinks)
-    .where(and(eq(parentLinks.parentId, parentId), inArray(status, ['pending', 'declined'])))
-    .orderBy(createdAt);
-  return {
-    profile: profileOf(await signedInParent(context, parentId)),
-    children: await listCards(context, parentId),
-    requests: requests.map((request) => ({
-      ...request,
-      createdAt: request.createdAt.toISOString(),
-    })),
-  };
 }

@@ -30,7 +30,7 @@ async function settledVisible(context: Context, { parentId, childId }: ChildCall
 }
 
 /** Among the topics of the child's grade, and any other that they have worked on lately. */
-async function weakTopicsOf(
+export async function weakTopicsOf(
   context: Context,
   child: ChildRow,
   since: Day,
