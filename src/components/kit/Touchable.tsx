@@ -1,8 +1,16 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { Ref } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 
 import { usePalette } from '@/theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  ref?: Ref<View>;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
   /** Replaces the tinted ground that shows a press. */

@@ -1,0 +1,145 @@
+import { defineMessages } from '../../catalogue';
+
+export const forms = defineMessages({
+  discardTitle: {
+    az: 'Yadda saxlamadan çıxılsın?',
+    en: 'Leave without saving?',
+    ru: 'Выйти без сохранения?',
+  },
+  discardMessage: {
+    az: 'Yazdıqlarınız itəcək.',
+    en: 'What you typed will be lost.',
+    ru: 'Введённые данные пропадут.',
+  },
+  keepEditing: { az: 'Davam et', en: 'Keep editing', ru: 'Остаться' },
+  discard: { az: 'Çıx', en: 'Leave', ru: 'Выйти' },
+  choose: { az: 'Seçin', en: 'Choose', ru: 'Выберите' },
+  search: { az: 'Axtarış', en: 'Search', ru: 'Поиск' },
+  nothingFound: {
+    az: 'Heç nə tapılmadı. Başqa cür yazıb yoxlayın.',
+    en: 'Nothing found. Try another spelling.',
+    ru: 'Ничего не найдено. Попробуйте написать иначе.',
+  },
+  saved: { az: 'Yadda saxlanıldı', en: 'Saved', ru: 'Сохранено' },
+  copy: { az: 'Kopyala', en: 'Copy', ru: 'Скопировать' },
+  copied: { az: 'Kopyalandı', en: 'Copied', ru: 'Скопировано' },
+  copyFailed: {
+    az: 'Kopyalamaq olmadı. Mətni seçib kopyalayın.',
+    en: 'Could not copy. Select the text and copy it.',
+    ru: 'Не удалось скопировать. Выделите текст и скопируйте его.',
+  },
+  delete: { az: 'Sil', en: 'Delete', ru: 'Удалить' },
+});
+
+export const account = defineMessages({
+  signInTitle: { az: 'Valideyn girişi', en: 'Parent sign-in', ru: 'Вход для родителя' },
+  wrongSignIn: {
+    az: 'E-poçt və ya şifrə səhvdir.',
+    en: 'The e-mail or password is not right.',
+    ru: 'Неверная эл. почта или пароль.',
+  },
+  forgot: { az: 'Şifrəni unutmusunuz?', en: 'Forgot your password?', ru: 'Забыли пароль?' },
+  newHere: { az: 'İlk dəfədir?', en: 'New here?', ru: 'Впервые здесь?' },
+  oneAccount: {
+    az: 'Bütün uşaqlarınız üçün bir hesab. Riyaziyyat pulsuzdur.',
+    en: 'One account for all your children. Mathematics is free.',
+    ru: 'Один аккаунт для всех ваших детей. Математика — бесплатно.',
+  },
+  register: { az: 'Hesab yarat', en: 'Create an account', ru: 'Создать аккаунт' },
+  registerTitle: { az: 'Qeydiyyat', en: 'Registration', ru: 'Регистрация' },
+  name: { az: 'Adınız', en: 'Your name', ru: 'Ваше имя' },
+  email: { az: 'E-poçt', en: 'E-mail', ru: 'Эл. почта' },
+  phone: { az: 'Telefon', en: 'Phone', ru: 'Телефон' },
+  country: { az: 'Ölkə', en: 'Country', ru: 'Страна' },
+  signInInstead: {
+    az: 'Bu e-poçtla daxil ol',
+    en: 'Sign in with this e-mail',
+    ru: 'Войти с этой почтой',
+  },
+  recoverTitle: { az: 'Şifrənin bərpası', en: 'Password recovery', ru: 'Новый пароль' },
+  recoverIntro: {
+    az: 'Əvvəlcədən saxladığınız bərpa kodunu yazın və yeni şifrə seçin.',
+    en: 'Enter the recovery code that you saved, and choose a new password.',
+    ru: 'Введите сохранённый код восстановления и придумайте новый пароль.',
+  },
+  noCode: {
+    az: 'Kodunuz yoxdur? Xidmətin operatoru şifrənizi yeniləyə bilər.',
+    en: 'No code? The service’s operator can reset your password.',
+    ru: 'Нет кода? Пароль может сбросить оператор сервиса.',
+  },
+  wrongRecovery: {
+    az: 'E-poçt və ya bərpa kodu səhvdir.',
+    en: 'The e-mail or recovery code is not right.',
+    ru: 'Неверная эл. почта или код восстановления.',
+  },
+  recover: { az: 'Şifrəni yenilə', en: 'Set the new password', ru: 'Задать пароль' },
+  newPassword: { az: 'Yeni şifrə', en: 'New password', ru: 'Новый пароль' },
+  currentPassword: { az: 'Hazırkı şifrə', en: 'Current password', ru: 'Текущий пароль' },
+  yourPassword: { az: 'Sizin şifrəniz', en: 'Your password', ru: 'Ваш пароль' },
+  profile: { az: 'Profil', en: 'Profile', ru: 'Профиль' },
+  emailNeedsPassword: {
+    az: 'E-poçtu dəyişmək üçün lazımdır.',
+    en: 'Needed to change the e-mail.',
+    ru: 'Нужен для смены эл. почты.',
+  },
+  changePassword: { az: 'Şifrəni dəyiş', en: 'Change password', ru: 'Сменить пароль' },
+  othersSignedOut: {
+    az: 'Digər cihazlarda yenidən daxil olmaq lazım gələcək.',
+    en: 'Your other devices will be signed out.',
+    ru: 'На других устройствах нужно будет войти заново.',
+  },
+  passwordChanged: { az: 'Şifrə dəyişdirildi', en: 'Password changed', ru: 'Пароль изменён' },
+  recoveryCode: { az: 'Bərpa kodu', en: 'Recovery code', ru: 'Код восстановления' },
+  hasCode: { az: 'Yaradılıb', en: 'Made', ru: 'Создан' },
+  hasNoCode: { az: 'Hələ yaradılmayıb', en: 'Not made yet', ru: 'Ещё не создан' },
+  offerCode: {
+    az: 'Bərpa kodunu saxlayın',
+    en: 'Save a recovery code',
+    ru: 'Сохраните код восстановления',
+  },
+  offerCodeDetail: {
+    az: 'Şifrəni unutsanız, lazım olacaq',
+    en: 'In case you forget your password',
+    ru: 'На случай, если забудете пароль',
+  },
+  codeIntro: {
+    az: 'Biz e-poçt və SMS göndərmirik. Şifrəni unutsanız, hesaba bu kodla qayıdacaqsınız.',
+    en: 'We send no e-mail or SMS. If you forget your password, this code gets you back in.',
+    ru: 'Мы не отправляем писем и SMS. Если забудете пароль, этот код вернёт вас в аккаунт.',
+  },
+  codeReplaces: {
+    az: 'Yeni kod əvvəlkini ləğv edir.',
+    en: 'A new code cancels the one that you have.',
+    ru: 'Новый код отменит прежний.',
+  },
+  makeCode: { az: 'Kod yarat', en: 'Make a code', ru: 'Создать код' },
+  keepCode: {
+    az: 'Kod yalnız indi göstərilir və bir dəfə işləyir. Onu uşaqların görməyəcəyi yerdə saxlayın.',
+    en: 'The code is shown only now, and works once. Keep it where children will not find it.',
+    ru: 'Код показывается только сейчас и действует один раз. Храните его там, где не найдут дети.',
+  },
+  codeSaved: { az: 'Kodu saxladım', en: 'I have saved it', ru: 'Код сохранён' },
+  signOutTitle: { az: 'Hesabdan çıxılsın?', en: 'Sign out?', ru: 'Выйти из аккаунта?' },
+  signOutMessage: {
+    az: 'Sonra bu cihazda uşağınız öz ID-si ilə daxil ola bilər.',
+    en: 'Your child can then sign in on this device with their ID.',
+    ru: 'После этого ребёнок сможет войти на этом устройстве по своему ID.',
+  },
+  signOutEverywhere: {
+    az: 'Bütün cihazlardan çıx',
+    en: 'Sign out everywhere',
+    ru: 'Выйти на всех устройствах',
+  },
+  everywhereMessage: {
+    az: 'Bu cihazda da yenidən daxil olmalı olacaqsınız. Uşaqların girişi dəyişmir.',
+    en: 'That includes this device. Your children stay signed in.',
+    ru: 'В том числе на этом. Детям входить заново не придётся.',
+  },
+  delete: { az: 'Hesabı sil', en: 'Delete account', ru: 'Удалить аккаунт' },
+  deleteMessage: {
+    az: 'Hesabınız, əlavə etdiyiniz uşaqlar, onların nəticələri və abunəliyi həmişəlik silinəcək.',
+    en: 'Your account and the children that you added, with their results and access, are deleted for good.',
+    ru: 'Ваш аккаунт и добавленные вами дети с их результатами и доступом будут удалены навсегда.',
+  },
+  deleted: { az: 'Hesab silindi', en: 'The account is deleted', ru: 'Аккаунт удалён' },
+});
