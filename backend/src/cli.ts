@@ -12,6 +12,29 @@ program
   .option('--test-billing', 'accept test purchases, which take no money')
   .action(async (options) => (await import('./commands/serve')).serve(options));
 
+const content = program.command('content').description('Manage questions, topics and packs');
+const contentCommands = () => import('./commands/content');
+
+content
+  .command('template <file.xlsx>')
+  .description('Write an empty question file with one example row')
+  .option('--overwrite', 'replace the file if it exists')
+  .action(async (file, options) => (await contentCommands()).templateCommand(file, options));
+content
+  .command('import <file>')
+  .description('Add and revise questions from an .xlsx or .csv file, all or nothing')
+  .option('--dry-run', 'check the file and report what would change')
+  .action(async (file, options) => (await contentCommands()).importCommand(file, options));
+content
+  .command('export <file.xlsx>')
+  .description('Write every question to a question file')
+  .option('--overwrite', 'replace the file if it exists')
+  .action(async (file, options) => (await contentCommands()).exportCommand(file, options));
+content
+  .command('coverage')
+  .description('Count questions by grade, subject, term and difficulty')
+  .action(async () => (await contentCommands()).coverageCommand());
+
 program
   .command('access')
   .description("Manage children's access")

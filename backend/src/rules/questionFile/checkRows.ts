@@ -1,6 +1,8 @@
-import { LANGUAGES } from '../../../../contract/curriculum';
-import { QuestionFileError, type FileFault } from './faults';
+import { MOST_FAULTS, QuestionFileError, type FileFault } from './faults';
+import { localizedCells } from './questionCells';
 import { RowReader, type FileQuestion, type FileTopic, type NumberedRow } from './rowReader';
+
+export type AnyIterable<Item> = AsyncIterable<Item> | Iterable<Item>;
 
 export const topicIdentity = ({
   subject,
@@ -15,14 +17,12 @@ function sharedCells({
   topic,
   pack,
 }: FileQuestion): [noun: string, identity: string, cells: Cells][] {
-  const named = (name: string, text: Cells) =>
-    Object.fromEntries(LANGUAGES.map((language) => [`${name}_${language}`, text[language] ?? '']));
-  const ofTopic = { term: topic.term, ...named('topic', topic.name) };
+  const ofTopic = { term: topic.term, ...localizedCells('topic', topic.name) };
   if (!pack) return [['topic', topicIdentity(topic), ofTopic]];
   const band = { pack_grade_from: pack.gradeFrom, pack_grade_to: pack.gradeTo };
   return [
     ['topic', topicIdentity(topic), ofTopic],
-    ['pack', pack.key, { subject: pack.subject, ...band, ...named('pack', pack.title) }],
+    ['pack', pack.key, { subject: pack.subject, ...band, ...localizedCells('pack', pack.title) }],
   ];
 }
 
@@ -31,19 +31,15 @@ class Agreement {
   private readonly rowOfId = new Map<string, number>();
   private readonly firstWord = new Map<string, { row: number; cells: Cells }>();
 
-  faultsOf(row: number, question: FileQuestion): FileFault[] {
-    const earlier = this.rowOfId.get(question.key);
-    if (earlier !== undefined) {
-      return [
-        {
-          row,
-          column: 'id',
-          message: `the id "${question.key}" is repeated: row ${earlier} has it too.`,
-        },
-      ];
-    }
-    this.rowOfId.set(question.key, row);
+  repeatedId({ row, key }: FileQuestion): FileFault[] {
+    const earlier = this.rowOfId.get(key);
+    if (key && earlier === undefined) this.rowOfId.set(key, row);
+    const message = `the id "${key}" is repeated: row ${earlier} has it too.`;
+    return earlier === undefined ? [] : [{ row, column: 'id', message }];
+  }
 
+  contradictions(question: FileQuestion): FileFault[] {
+    const { row } = question;
     return sharedCells(question).flatMap(([noun, identity, cells]) => {
       const first = this.firstWord.get(`${noun} ${identity}`) ?? { row, cells };
       this.firstWord.set(`${noun} ${identity}`, first);
@@ -59,18 +55,18 @@ class Agreement {
 }
 
 /** Yields each row's question. After a fault it only goes on checking, and throws at the end. */
-export async function* checkRows(
-  rows: AsyncIterable<NumberedRow> | Iterable<NumberedRow>,
-): AsyncGenerator<FileQuestion> {
+export async function* checkRows(rows: AnyIterable<NumberedRow>): AsyncGenerator<FileQuestion> {
   const faults: FileFault[] = [];
   const agreement = new Agreement();
   for await (const source of rows) {
     const reader = new RowReader(source);
     const question = reader.question();
     faults.push(
-      ...(reader.faults.length > 0 ? reader.faults : agreement.faultsOf(source.row, question)),
+      ...agreement.repeatedId(question),
+      ...(reader.faults.length > 0 ? reader.faults : agreement.contradictions(question)),
     );
     if (faults.length === 0) yield question;
+    if (faults.length >= MOST_FAULTS) break;
   }
   if (faults.length > 0) throw new QuestionFileError(faults);
 }

@@ -7,7 +7,8 @@ export interface FileFault {
   message: string;
 }
 
-const FAULTS_LISTED = 50;
+/** Checking stops here: an editor has enough to put right, and one cause often repeats. */
+export const MOST_FAULTS = 200;
 
 function describe({ row, column, message }: FileFault): string {
   if (row === undefined) return message;
@@ -17,8 +18,11 @@ function describe({ row, column, message }: FileFault): string {
 /** Its message lists the faults for the editor. */
 export class QuestionFileError extends OperatorError {
   constructor(readonly faults: readonly FileFault[]) {
-    const unlisted = faults.length - FAULTS_LISTED;
-    const lines = faults.slice(0, FAULTS_LISTED).map(describe);
-    super([...lines, ...(unlisted > 0 ? [`…and ${unlisted} more.`] : [])].join('\n'));
+    const ending = faults.length >= MOST_FAULTS ? ['Later rows were not checked.'] : [];
+    super([...faults.map(describe), ...ending].join('\n'));
+  }
+
+  static ofFile(message: string): QuestionFileError {
+    return new QuestionFileError([{ message }]);
   }
 }

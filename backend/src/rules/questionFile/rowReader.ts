@@ -34,6 +34,7 @@ export interface FilePack {
 }
 
 export interface FileQuestion {
+  row: number;
   key: string;
   topic: FileTopic;
   pack: FilePack | null;
@@ -46,17 +47,17 @@ export interface FileQuestion {
 }
 
 /** In characters. */
-export const CELL_LIMITS = { key: 200, name: 200, question: 4000, option: 1000, explanation: 8000 };
+const CELL_LIMITS = { key: 200, name: 200, question: 4000, option: 1000, explanation: 8000 };
 
 const LANGUAGE_NAMES: Localized = { az: 'Azerbaijani', en: 'English', ru: 'Russian' };
 const YES = ['yes', 'y', 'true', '1', 'bəli', 'hə', 'да'];
 const NO = ['', 'no', 'n', 'false', '0', 'xeyr', 'yox', 'нет'];
-const UNSTORABLE = /[\u0000-\u0009\u000b-\u001f\u007f\ud800-\udfff\ufffd]/u;
+const UNSTORABLE = /[\0-\t\v-\x1f\x7f-\x9f\ufffd\p{Surrogate}\p{Noncharacter_Code_Point}]/u;
 const PACK_DETAILS = ['pack_az', 'pack_en', 'pack_ru', 'pack_grade_from', 'pack_grade_to'] as const;
 
 /** NFC, never NFKC, which would turn 10⁵ into 105. Indentation after a line break is kept. */
 export function cleanCell(text: string): string {
-  const cleaned = text.normalize('NFC').replaceAll('\u200b', '').trim();
+  const cleaned = text.replaceAll('\u200b', '').normalize('NFC').trim();
   if (!/[\r\n\t]/.test(cleaned)) return cleaned;
   return cleaned
     .split(/\r\n?|\n/)
@@ -81,6 +82,7 @@ export class RowReader {
     const key = this.required('id', CELL_LIMITS.key);
     const subject = this.subject();
     return {
+      row: this.source.row,
       key,
       topic: {
         subject,
@@ -99,9 +101,9 @@ export class RowReader {
     };
   }
 
-  /** A cell gets one fault, its first. */
+  /** A cell gets one fault, its first, and none where its whole row is unreadable. */
   private refuse(column: QuestionColumn, message: string) {
-    if (this.faults.some((fault) => fault.column === column)) return;
+    if (this.faults.some((fault) => (fault.column ?? column) === column)) return;
     this.faults.push({ row: this.source.row, column, message });
   }
 
@@ -202,7 +204,7 @@ export class RowReader {
     const drawn = options.map(asDrawn);
     OPTION_LETTERS.forEach((letter, place) => {
       const first = drawn.indexOf(drawn[place] ?? '');
-      if (first < place)
+      if (first < place && drawn[place])
         this.refuse(
           `${letter}_${language}`,
           `this option is equal to the one in ${OPTION_LETTERS[first]}_${language}.`,

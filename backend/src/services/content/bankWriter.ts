@@ -1,10 +1,11 @@
 import { createHash } from 'node:crypto';
-import { max, sql } from 'drizzle-orm';
+import { and, eq, inArray, max, ne, sql } from 'drizzle-orm';
 import { inEachLanguage } from '../../../../contract/curriculum';
 import { bulkInsert } from '../../db/bulkInsert';
 import { theRow, type Orm } from '../../db/database';
 import { packs, questions, questionVersions, topics, type Origin } from '../../db/schema';
 import { topicIdentity } from '../../rules/questionFile/checkRows';
+import { QuestionFileError } from '../../rules/questionFile/faults';
 import type { FilePack, FileQuestion, FileTopic } from '../../rules/questionFile/rowReader';
 import { joinWording } from '../../rules/wording';
 import { Groupings, mayChange } from './groupings';
@@ -33,6 +34,7 @@ export class BankWriter {
   private states: QuestionState[] = [];
   private versions: (typeof questionVersions.$inferInsert)[] = [];
   private lastQuestion: number;
+  private readonly rowOfPack = new Map<string, number>();
 
   private constructor(
     private readonly orm: Orm,
@@ -69,7 +71,8 @@ export class BankWriter {
     );
   }
 
-  async write({ key, retired, topic, pack, wording, ...traits }: FileQuestion): Promise<void> {
+  async write({ row, key, retired, topic, pack, wording, ...traits }: FileQuestion): Promise<void> {
+    if (pack && !this.rowOfPack.has(pack.key)) this.rowOfPack.set(pack.key, row);
     const content = {
       topic: await this.topics.numberOf(topic),
       pack: pack && (await this.packs.numberOf(pack)),
@@ -113,7 +116,27 @@ export class BankWriter {
 
   async finish(): Promise<LoadReport> {
     await this.flush();
+    if (this.change.origin === 'editor' && this.packs.changes > 0) await this.refuseMixedPacks();
     return { ...this.counts, topics: this.topics.changes, packs: this.packs.changes };
+  }
+
+  /** A file that gives a pack another subject must bring all the pack's questions along. */
+  private async refuseMixedPacks() {
+    const mixed = await this.orm
+      .selectDistinct({ key: packs.key, subject: topics.subject })
+      .from(questions)
+      .innerJoin(questionVersions, eq(questionVersions.number, questions.version))
+      .innerJoin(packs, eq(packs.number, questionVersions.pack))
+      .innerJoin(topics, eq(topics.number, questionVersions.topic))
+      .where(
+        and(ne(packs.subject, topics.subject), inArray(packs.key, [...this.rowOfPack.keys()])),
+      );
+    const faults = mixed.map(({ key, subject }) => ({
+      row: this.rowOfPack.get(key),
+      column: 'pack',
+      message: `the bank's pack "${key}" has ${subject} questions. Give this pack another key.`,
+    }));
+    if (faults.length > 0) throw new QuestionFileError(faults);
   }
 
   private async flush() {

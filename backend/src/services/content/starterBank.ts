@@ -24,7 +24,7 @@ async function* rowsIn(file: string): AsyncGenerator<NumberedRow> {
 
 /** Does nothing where the database already has this version of the bank. */
 export async function loadStarterBank(
-  database: Database,
+  database: Pick<Database, 'orm'>,
   files: StarterBankFiles,
   onStart?: () => void,
 ) {
