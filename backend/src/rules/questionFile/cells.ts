@@ -76,9 +76,6 @@ export function typedInto({ type, value, formula, format }: StoredCell): Cell {
 export const fromWorkbookText = (text: string): string =>
   text.replace(/_x([\dA-Fa-f]{4})_/g, (_, code: string) => String.fromCharCode(parseInt(code, 16)));
 
-export const workbookEscape = (character: string): string =>
-  `_x${character.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`;
-
 /** LibreOffice also reads codes of fewer than four digits. */
 export const toWorkbookText = (text: string): string =>
-  text.replace(/_(?=x[\dA-Fa-f]{1,4}_)/g, workbookEscape);
+  text.replace(/_(?=x[\dA-Fa-f]{1,4}_)/g, '_x005F_');

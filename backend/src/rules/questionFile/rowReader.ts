@@ -67,8 +67,9 @@ export function cleanCell(text: string): string {
 
 const quoted = (text: string) => `"${text.length > 40 ? `${text.slice(0, 40)}…` : text}"`;
 
-/** Spaces inside a formula are not drawn, so they do not tell two options apart. */
-const asDrawn = (option: string) => (option.includes('$') ? option.replace(/\s/g, '') : option);
+/** Spaces inside a formula are not drawn, and a no-break space looks like any other. */
+const asDrawn = (option: string) =>
+  option.includes('$') ? option.replace(/\s/g, '') : option.replace(/[\u00a0\u202f]/g, ' ');
 
 /** Reads one row. Where `faults` is not empty afterwards, the question must not be used. */
 export class RowReader {

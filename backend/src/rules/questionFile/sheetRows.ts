@@ -14,6 +14,9 @@ type Cells = readonly (Cell | undefined)[];
 type Columns = readonly (QuestionColumn | undefined)[];
 
 const KNOWN_NAMES_IN_HEADER = 4;
+const MOST_CELLS_IN_A_NOTE = 4;
+const NOTE_ROW =
+  'it is nearly empty. Fill in the whole question, or delete the row if it is a note.';
 const FLAG_COLUMNS: readonly QuestionColumn[] = ['keep_order', 'retired'];
 const SEPARATOR_NAMES: Record<string, string> = { ',': 'comma', ';': 'semicolon', '\t': 'tab' };
 
@@ -60,7 +63,8 @@ function namedCells(columns: Columns, cells: Cells, row: number): NumberedRow {
       unreadable.push({ row, column, message });
     }
   });
-  return { row, cells: named, unreadable };
+  const isNote = cells.filter((cell) => !isBlank(cell)).length <= MOST_CELLS_IN_A_NOTE;
+  return { row, cells: named, unreadable: isNote ? [{ row, message: NOTE_ROW }] : unreadable };
 }
 
 function overflowing(row: number, cellCount: number, columnCount: number, separator: string) {

@@ -1,6 +1,6 @@
 import writeExcelFile, { type Cell } from 'write-excel-file/node';
 import type { QuestionColumn, QuestionFileRow } from '../../../../../contract/questionFile';
-import { toWorkbookText, workbookEscape } from '../../../rules/questionFile/cells';
+import { toWorkbookText } from '../../../rules/questionFile/cells';
 import { ALL_COLUMNS } from '../../../rules/questionFile/sheetRows';
 
 /** Styles are numbered as they are first used: the default, the header's, then plain text. */
@@ -9,7 +9,8 @@ const EMPTY_ROWS = 500;
 
 function textCell(text = '') {
   // The library keeps its strings in a plain object, and so mistakes a word like "constructor".
-  const value = text in {} ? text.replace(/^./, workbookEscape) : toWorkbookText(text);
+  // A NUL makes the key differ, and the library drops it as it writes.
+  const value = text in {} ? `${text}\0` : toWorkbookText(text);
   return { type: String, format: '@', value } satisfies Cell;
 }
 
