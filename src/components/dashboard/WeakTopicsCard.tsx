@@ -1,11 +1,13 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { space, useLargeText } from '@/theme';
+import { radius, space, useLargeText } from '@/theme';
 
 import type { WeakTopic } from '../../../contract/api/children';
 import { SUBJECT_ICONS } from '../app/subjectIcons';
-import { AppText, Column, IconDisc, ListRow, SectionCard } from '../kit';
+import { AppText, Column, Icon, IconDisc, Row, SectionCard, Touchable } from '../kit';
 
 interface WeakTopicsCardProps {
   topics: WeakTopic[];
@@ -20,17 +22,39 @@ export function WeakTopicsCard({ topics, onOpen }: WeakTopicsCardProps) {
       <AppText variant="caption" tone="soft">
         {t(topics.length > 0 ? 'dashboard.weakOrder' : 'dashboard.noWeakTopics')}
       </AppText>
-      <Column style={{ margin: -space.gap, marginTop: -space.sm }}>
+      <Column style={styles.list}>
         {topics.map(({ topicId, name, subject, correct, answered }) => (
-          <ListRow
-            key={topicId}
-            leading={!isLarge && <IconDisc glyph={SUBJECT_ICONS[subject]} size={36} mood="warm" />}
-            title={name}
-            detail={`${t(`subjects.${subject}`)} · ${t('common.rightOf', { correct, total: answered }).replaceAll(' ', '\u00a0')}`}
-            onPress={() => onOpen(topicId)}
-          />
+          <Touchable key={topicId} onPress={() => onOpen(topicId)} style={styles.topic}>
+            {!isLarge && <IconDisc glyph={SUBJECT_ICONS[subject]} size={36} mood="warm" />}
+            <Column fill>
+              <AppText variant="small" bold>
+                {name}
+              </AppText>
+              <Row wrap style={styles.evidence}>
+                <AppText variant="caption">
+                  {t('common.rightOf', { correct, total: answered })}
+                </AppText>
+                <AppText variant="caption" tone="soft">
+                  {t(`subjects.${subject}`)}
+                </AppText>
+              </Row>
+            </Column>
+            <Icon glyph={ChevronRight} size={20} tone="soft" />
+          </Touchable>
         ))}
       </Column>
     </SectionCard>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { margin: -space.sm },
+  topic: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.gap,
+    padding: space.sm,
+    borderRadius: radius.md,
+  },
+  evidence: { rowGap: 0 },
+});

@@ -5,9 +5,11 @@ import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useTranslation } from 'react-i18next';
 
+import { moods } from '@/theme';
+
 import type { AccessState } from '../../../contract/api/access';
 import type { ChildCard } from '../../../contract/api/children';
-import { Tag } from '../kit';
+import { AppText, Icon, Row, Tag } from '../kit';
 import { Fact } from './Fact';
 
 /** Today's rounds, then the streak. */
@@ -27,7 +29,9 @@ export function ActivityFacts({ child: { roundsToday, streak } }: { child: Child
       <Fact
         icon={Flame}
         tone={streak.current > 0 ? 'warm' : 'soft'}
-        text={t('family.streak', { count: streak.current })}
+        text={
+          streak.current > 0 ? t('family.streak', { count: streak.current }) : t('family.noStreak')
+        }
       />
     </>
   );
@@ -42,4 +46,18 @@ const ACCESS_LOOKS = {
 export function AccessTag({ status }: Pick<AccessState, 'status'>) {
   const { t } = useTranslation();
   return <Tag {...ACCESS_LOOKS[status]} text={t(`access.${status}`)} />;
+}
+
+/** The same state, quiet enough not to outshine a child's results. */
+export function AccessCaption({ status }: Pick<AccessState, 'status'>) {
+  const { t } = useTranslation();
+  const { icon, mood } = ACCESS_LOOKS[status];
+  return (
+    <Row gap="xs">
+      <Icon glyph={icon} size={14} tone={moods[mood].ink} />
+      <AppText variant="caption" bold={status === 'expired'} tone={moods[mood].ink}>
+        {t(`access.${status}`)}
+      </AppText>
+    </Row>
+  );
 }

@@ -3,12 +3,12 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 
-import { useLargeText } from '@/theme';
+import { radius, space, themedStyles, useLargeText } from '@/theme';
 
 import type { Family } from '../../../contract/api/children';
-import { AppText, Avatar, Card, Column, Divider, Icon, Row, Tag } from '../kit';
+import { AppText, Avatar, Card, Column, Icon, Row, Tag } from '../kit';
 import { ScoreRing } from '../result/ScoreRing';
-import { AccessTag, ActivityFacts } from './ChildFacts';
+import { AccessCaption, ActivityFacts } from './ChildFacts';
 
 interface ChildOverviewProps {
   child: Family['children'][number];
@@ -18,6 +18,7 @@ interface ChildOverviewProps {
 /** A child on Parent home: how it is going, and the one thing to help with. */
 export function ChildOverview({ child, onPress }: ChildOverviewProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const isLarge = useLargeText();
   const { firstName, grade, classLetter, percent, weakestTopic, pendingLinks } = child;
   return (
@@ -25,39 +26,49 @@ export function ChildOverview({ child, onPress }: ChildOverviewProps) {
       <Row gap="gap">
         {!isLarge && <Avatar name={firstName} size={52} />}
         <Column fill>
-          <AppText variant="heading">{firstName}</AppText>
+          <AppText variant={firstName.length > 10 ? 'label' : 'heading'}>{firstName}</AppText>
           <AppText variant="small" tone="soft">
             {t('family.class', { grade, letter: classLetter })}
           </AppText>
+          <AccessCaption status={child.access.status} />
         </Column>
-        {percent !== null && <ScoreRing percent={percent} size={60} />}
-        <Icon glyph={ChevronRight} size={20} tone="soft" />
-      </Row>
-      <Row wrap style={{ columnGap: 16 }}>
-        <ActivityFacts child={child} />
-      </Row>
-      <Row wrap>
-        <AccessTag status={child.access.status} />
-        {pendingLinks > 0 && (
-          <Tag mood="warm" icon={UserPlus} text={t('family.pending', { count: pendingLinks })} />
+        {percent === null ? (
+          <Icon glyph={ChevronRight} size={20} tone="soft" />
+        ) : (
+          <ScoreRing percent={percent} size={64} />
         )}
       </Row>
+      <Row wrap style={styles.facts}>
+        <ActivityFacts child={child} />
+      </Row>
+      {pendingLinks > 0 && (
+        <Tag mood="warm" icon={UserPlus} text={t('family.pending', { count: pendingLinks })} />
+      )}
       {weakestTopic && (
-        <>
-          <Divider />
-          <Row>
-            <Icon glyph={Lightbulb} size={18} />
-            <Column fill>
-              <AppText variant="caption" tone="soft">
-                {t('family.helpWith')} · {t(`subjects.${weakestTopic.subject}`)}
-              </AppText>
-              <AppText variant="small" bold>
-                {weakestTopic.name}
-              </AppText>
-            </Column>
-          </Row>
-        </>
+        <Row style={styles.help}>
+          <Icon glyph={Lightbulb} size={18} />
+          <Column fill>
+            <AppText variant="caption" tone="soft">
+              {t('family.helpWith')} · {t(`subjects.${weakestTopic.subject}`)}
+            </AppText>
+            <AppText variant="small" bold>
+              {weakestTopic.name}
+            </AppText>
+          </Column>
+          <Icon glyph={ChevronRight} size={20} tone="soft" />
+        </Row>
       )}
     </Card>
   );
 }
+
+const useStyles = themedStyles((colors) => ({
+  facts: { columnGap: space.md },
+  help: {
+    margin: -space.sm,
+    marginTop: 0,
+    padding: space.sm,
+    borderRadius: radius.md,
+    backgroundColor: colors.page,
+  },
+}));

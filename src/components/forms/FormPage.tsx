@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Saving } from '@/hooks/parent/useApiForm';
 import { useUnloadQuestion } from '@/hooks/parent/useUnloadQuestion';
 
-import { Button, Column, Dialog, ErrorNotice, Page } from '../kit';
+import { AppText, Button, Column, Dialog, ErrorNotice, Page } from '../kit';
 
 interface FormPageProps {
   title: string;
@@ -38,6 +38,12 @@ export function FormPage(props: FormPageProps) {
       title={title}
       footer={
         <>
+          {/* The field at fault may be out of sight, and a picker takes no keyboard to scroll to. */}
+          {saving.hasFaults && (
+            <AppText variant="small" tone="wrong" centered>
+              {t('forms.checkFields')}
+            </AppText>
+          )}
           {failureNotice || <ErrorNotice error={saving.failure} onRetry={saving.submit} />}
           <Button
             label={submitLabel ?? t('common.save')}

@@ -17,6 +17,7 @@ interface ApiFormOptions<Name extends RouteName, Input, Output> {
 /** How a form stands with the server. */
 export interface Saving {
   isDirty: boolean;
+  hasFaults: boolean;
   isPending: boolean;
   isSaved: boolean;
   /** A failure that belongs to no one field. */
@@ -37,6 +38,7 @@ export function useApiForm<Name extends RouteName, Input extends FieldValues, Ou
   const send = form.handleSubmit((values) => mutate(toRequest(values)), mutation.reset);
   const saving: Saving = {
     isDirty: form.formState.isDirty,
+    hasFaults: Object.keys(form.formState.errors).length > 0,
     isPending,
     isSaved: isSuccess,
     failure: hasCode(error, 'invalid_request') && error.details.fields ? null : error,

@@ -13,6 +13,11 @@ export const forms = defineMessages({
   },
   keepEditing: { az: 'Davam et', en: 'Keep editing', ru: 'Остаться' },
   discard: { az: 'Çıx', en: 'Leave', ru: 'Выйти' },
+  checkFields: {
+    az: 'İşarələnmiş xanaları yoxlayın',
+    en: 'Check the marked fields',
+    ru: 'Проверьте отмеченные поля',
+  },
   choose: { az: 'Seçin', en: 'Choose', ru: 'Выберите' },
   search: { az: 'Axtarış', en: 'Search', ru: 'Поиск' },
   nothingFound: {

@@ -35,7 +35,7 @@ export const dashboard = defineMessages({
   weakTopics: { az: 'Zəif mövzular', en: 'Weakest topics', ru: 'Слабые темы' },
   weakOrder: {
     az: 'Ən zəifi birincidir. Sualların çətinliyi də nəzərə alınır.',
-    en: 'Weakest first, allowing for how hard the questions were.',
+    en: 'Weakest first, allowing for question difficulty.',
     ru: 'Сначала самые слабые, с учётом сложности вопросов.',
   },
   noWeakTopics: {

@@ -38,6 +38,7 @@ export const family = defineMessages({
       many: 'Серия: {{count}} дней',
     },
   },
+  noStreak: { az: 'Seriya yoxdur', en: 'No streak', ru: 'Серии нет' },
   helpWith: { az: 'Kömək lazımdır', en: 'Needs help with', ru: 'Нужна помощь' },
   pending: {
     az: '{{count}} valideyn təsdiq gözləyir',
