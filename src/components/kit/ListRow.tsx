@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View, type ViewProps } from 'react-native';
 
-import { radius, space, usePalette, type ColorRole } from '@/theme';
+import { radius, space, usePalette, useTextScale, type ColorRole } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon, type Glyph } from './Icon';
@@ -25,9 +25,11 @@ interface ListRowProps extends Pick<ViewProps, 'style' | 'testID'> {
 export function ListRow(props: ListRowProps) {
   const { title, detail, icon, leading, trailing, tone, busy, onPress, style, testID } = props;
   const { accent } = usePalette();
+  // Near double size, a long word needs the whole row.
+  const hasRoom = useTextScale() <= 1.6;
   const content = (
     <>
-      {leading ?? (icon && <Icon glyph={icon} tone={tone} />)}
+      {hasRoom && (leading ?? (icon && <Icon glyph={icon} tone={tone} />))}
       <Column fill>
         <AppText variant="label" tone={tone}>
           {title}
@@ -41,7 +43,7 @@ export function ListRow(props: ListRowProps) {
       {busy ? (
         <ActivityIndicator aria-hidden color={accent} />
       ) : (
-        (trailing ?? (onPress && <Icon glyph={ChevronRight} size={20} tone="soft" />))
+        (trailing ?? (onPress && hasRoom && <Icon glyph={ChevronRight} size={20} tone="soft" />))
       )}
     </>
   );
