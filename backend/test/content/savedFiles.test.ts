@@ -141,6 +141,8 @@ describe('a cell of a workbook', () => {
     [{ value: 101, format: '0000' }, 'a number in a special format'],
     [{ value: 100000, format: '0.00E+00' }, 'a number in a special format'],
     [{ value: 5, format: '0 "₼"' }, 'a number in a special format'],
+    [{ value: 5, format: '#,##0\\ [$₼-42C]' }, 'a number in a special format'],
+    [{ value: 5, format: '\\$#,##0' }, 'a number in a special format'],
     [1234567890123450000, 'a number of over 15 digits'],
     [1e21, 'a number of over 15 digits'],
     [true, 'the logical value TRUE'],

@@ -44,6 +44,8 @@ const FIRST_ROUNDED_NUMBER = 1e15;
 const PLAIN_FORMAT = /^(general|@|#|[#,]*0(\.0+)?)(;.*)?$/i;
 /** Colours, locales, padding and quoted words, which say nothing about a format's kind. */
 const DECORATION = /\[[^\]]*\]|[_*\\].|"[^"]*"/g;
+/** A unit or currency that the format adds, and that may have been typed with the number. */
+const ADDED_TEXT = /"|\[\$[^-]|\\[^ ()-]/;
 
 function numberCell(value: number, fullFormat: string): Cell {
   const format = fullFormat.replace(DECORATION, '');
@@ -52,7 +54,7 @@ function numberCell(value: number, fullFormat: string): Cell {
   if (format.includes('%')) return { holds: 'a percentage' };
   if (Math.abs(value) >= FIRST_ROUNDED_NUMBER) return { holds: 'a number of over 15 digits' };
   if (!Number.isInteger(value)) return { holds: 'a fractional number' };
-  if (!isPlain || fullFormat.includes('"')) return { holds: 'a number in a special format' };
+  if (!isPlain || ADDED_TEXT.test(fullFormat)) return { holds: 'a number in a special format' };
   return String(value);
 }
 
