@@ -19,7 +19,7 @@ import { expect, test } from './support/test';
 
 const VIEWS = [
   ...LANGUAGES.map((language) => ({ language, scale: 1 })),
-  { language: 'ru', scale: 1.5 } as const,
+  { language: 'ru', scale: 2 } as const,
 ];
 
 for (const { language, scale } of VIEWS) {

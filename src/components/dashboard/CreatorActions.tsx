@@ -56,7 +56,12 @@ export function CreatorActions({
         />
         <ListRow icon={RotateCcwKey} title={t('child.resetPassword')} onPress={onResetPassword} />
         <ListRow icon={Users} title={t('links.title')} onPress={onLinkedParents} />
-        <ListRow icon={Pencil} title={t('child.edit')} onPress={onEdit} />
+        <ListRow
+          icon={Pencil}
+          title={t('child.edit')}
+          detail={`${t('child.school')}: ${child.school}`}
+          onPress={onEdit}
+        />
       </Card>
       <Card flush>
         <ListRow

@@ -30,7 +30,7 @@ export function WeakTopicsCard({ topics, onOpen }: WeakTopicsCardProps) {
               <AppText variant="small" bold>
                 {name}
               </AppText>
-              <Row wrap style={styles.evidence}>
+              <Row wrap style={{ rowGap: 0 }}>
                 <AppText variant="caption">
                   {t('common.rightOf', { correct, total: answered })}
                 </AppText>
@@ -56,5 +56,4 @@ const styles = StyleSheet.create({
     padding: space.sm,
     borderRadius: radius.md,
   },
-  evidence: { rowGap: 0 },
 });

@@ -38,7 +38,7 @@ export function ChildOverview({ child, onPress }: ChildOverviewProps) {
           <ScoreRing percent={percent} size={64} />
         )}
       </Row>
-      <Row wrap style={styles.facts}>
+      <Row wrap gap="md" style={{ rowGap: space.sm }}>
         <ActivityFacts child={child} />
       </Row>
       {pendingLinks > 0 && (
@@ -63,12 +63,9 @@ export function ChildOverview({ child, onPress }: ChildOverviewProps) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  facts: { columnGap: space.md },
   help: {
-    margin: -space.sm,
-    marginTop: 0,
     padding: space.sm,
-    borderRadius: radius.md,
+    borderRadius: radius.sm,
     backgroundColor: colors.page,
   },
 }));

@@ -52,7 +52,7 @@ export const access = defineMessages({
   },
   failed: {
     az: 'Alış tamamlanmadı. {{reason}}',
-    en: 'The purchase did not go through. {{reason}}',
+    en: 'The purchase is not complete. {{reason}}',
     ru: 'Покупка не завершена. {{reason}}',
   },
   unconfirmed: {

@@ -13,7 +13,6 @@ export const links = defineMessages({
     ru: 'Родители: {{number}} из {{most}}',
   },
   you: { az: 'Siz', en: 'You', ru: 'Вы' },
-  creator: { az: 'Uşağı əlavə edən', en: 'Added the child', ru: 'Владелец профиля' },
   asks: {
     az: 'Nəticələri görmək istəyir',
     en: 'Asks to see the results',

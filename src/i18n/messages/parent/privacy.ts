@@ -34,8 +34,8 @@ export const privacy = defineMessages({
   },
   deletingTitle: { az: 'Silinmə', en: 'Deleting', ru: 'Удаление' },
   deleting: {
-    az: 'Uşağı və ya bütün hesabı istənilən vaxt silə bilərsiniz. Məlumatlar bazadan dərhal silinir.\nYalnız alışın nömrəsi, tarixi və müddəti, bir də operatorun əvvəlki ehtiyat nüsxələri qalır.',
-    en: 'You can delete a child or the whole account at any time. The data leaves the database at once.\nOnly a purchase’s number, date and length remain, and any backups that the operator made earlier.',
-    ru: 'Ребёнка или весь аккаунт можно удалить в любой момент. Данные сразу исчезают из базы.\nОстаются только номер, дата и срок покупки, а также прежние резервные копии оператора.',
+    az: 'Uşağı və ya bütün hesabı istənilən vaxt silə bilərsiniz. Məlumatlar bazadan dərhal silinir.\nYalnız məktəbin adı, alışın nömrəsi, tarixi və müddəti, bir də operatorun əvvəlki ehtiyat nüsxələri qalır.',
+    en: 'You can delete a child or the whole account at any time. The data leaves the database at once.\nOnly the school’s name, a purchase’s number, date and length, and the operator’s earlier backups remain.',
+    ru: 'Ребёнка или весь аккаунт можно удалить в любой момент. Данные сразу исчезают из базы.\nОстаются только название школы, номер, дата и срок покупки, а также прежние резервные копии оператора.',
   },
 });

@@ -33,7 +33,11 @@ export function AddChildScreen({ navigation }: ParentScreenProps<'AddChild'>) {
       {({ children }) => (
         <FormLoader title={title} query={regions}>
           {(places) => (
-            <NewChildForm regions={places} previous={children.at(-1)} onAdded={setAdded} />
+            <NewChildForm
+              regions={places}
+              previous={children.findLast(({ role }) => role === 'creator') ?? children.at(-1)}
+              onAdded={setAdded}
+            />
           )}
         </FormLoader>
       )}

@@ -12,7 +12,7 @@ import { LinkRequest } from '@/components/family/LinkRequest';
 import { MoveUpQuestion } from '@/components/family/MoveUpQuestion';
 import { AppText, Button, Card, EmptyState, QueryPage } from '@/components/kit';
 import { useDashboard } from '@/hooks/parent/useChildData';
-import { space } from '@/theme';
+import { space, useLargeText } from '@/theme';
 
 import { PERCENT_WINDOW_DAYS } from '../../../../contract/limits';
 import type { ParentScreenProps } from '../routes';
@@ -21,6 +21,7 @@ export function ChildScreen({ navigation, route }: ParentScreenProps<'Child'>) {
   const { t } = useTranslation();
   const { childId } = route.params;
   const query = useDashboard(childId);
+  const isLarge = useLargeText();
   const card = query.data?.child;
   return (
     <QueryPage
@@ -28,7 +29,8 @@ export function ChildScreen({ navigation, route }: ParentScreenProps<'Child'>) {
       query={query}
       title={card?.firstName ?? route.params.name}
       actions={
-        card && (
+        card &&
+        !isLarge && (
           <AppText variant="small" tone="soft" style={{ marginRight: space.gap }}>
             {t('family.class', { grade: card.grade, letter: card.classLetter })}
           </AppText>

@@ -6,6 +6,7 @@ import { LinkRequest } from '@/components/family/LinkRequest';
 import { UnlinkDialog } from '@/components/family/UnlinkDialog';
 import { AppText, Avatar, Button, Card, Column, Notice, QueryPage, Row } from '@/components/kit';
 import { useDashboard } from '@/hooks/parent/useChildData';
+import { useAccount } from '@/hooks/useAccount';
 
 import type { LinkedParent } from '../../../../contract/api/links';
 import { MOST_PARENTS } from '../../../../contract/limits';
@@ -17,6 +18,7 @@ export function LinkedParentsScreen({
 }: ParentScreenProps<'LinkedParents'>) {
   const { t } = useTranslation();
   const query = useDashboard(params.childId);
+  const ownName = useAccount()?.name ?? '';
   const [revoked, setRevoked] = useState<LinkedParent | null>(null);
   const closeDialog = () => setRevoked(null);
   const active = query.data?.links.filter(({ status }) => status === 'active') ?? [];
@@ -47,7 +49,7 @@ export function LinkedParentsScreen({
             {t('links.count', { number: withCreator, most: MOST_PARENTS })}
           </AppText>
           <Card>
-            <Person name={t('links.you')} detail={t('links.creator')} />
+            <Person name={ownName} detail={t('links.you')} />
           </Card>
           {active.map((link) => (
             <Card key={link.id}>
