@@ -94,6 +94,7 @@ test('yesterday’s round can be taken again, with the same questions', async ({
   await api.advanceClock(DAY);
   await openApp(page, pupil);
   await button(page, 'Practice').click();
+  await button(page, 'Retake yesterday’s round').click();
   await button(page, 'Mathematics 12 of 25 right').click();
   const asked = await answer(page, 25);
   const digits = (texts: string[]) => texts.map((text) => text.replace(/\D/g, '')).sort();

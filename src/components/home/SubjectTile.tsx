@@ -43,7 +43,7 @@ export function SubjectTile({ tile, onOpen }: { tile: TodayTile; onOpen: () => v
       ]}
     >
       <Row spread>
-        <IconDisc glyph={SUBJECT_ICONS[tile.subject]} size={40} mood={mood} />
+        <IconDisc glyph={SUBJECT_ICONS[tile.subject]} size={44} mood={mood} />
         {corner && <Icon glyph={corner} size={20} tone={tone} />}
       </Row>
       <Column style={styles.words}>
@@ -71,7 +71,14 @@ function Running({ attemptId, deadline }: { attemptId: string; deadline: string 
 }
 
 const useStyles = themedStyles((colors) => ({
-  tile: { flexBasis: '100%', padding: 10, gap: space.sm, borderWidth: 2, borderColor: colors.card },
+  tile: {
+    flexBasis: '100%',
+    padding: 10,
+    gap: space.sm,
+    justifyContent: 'space-between',
+    borderWidth: 2,
+    borderColor: colors.card,
+  },
   paired: { flexBasis: '40%', flexGrow: 1 },
   running: { borderColor: colors.warm },
   words: { gap: 2 },

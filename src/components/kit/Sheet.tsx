@@ -34,7 +34,7 @@ export function Sheet({ visible, title, onClose, pinned, footer, children }: She
     >
       <View style={[styles.sheet, !!pinned && styles.tall, { paddingBottom: insets.bottom }]}>
         <Row spread style={styles.header}>
-          <AppText variant="heading" level={2}>
+          <AppText variant="heading" level={2} style={styles.title}>
             {title}
           </AppText>
           <IconButton icon={X} tone="soft" label={t('common.close')} onPress={onClose} />
@@ -57,6 +57,7 @@ const useStyles = themedStyles((colors) => ({
     borderTopRightRadius: radius.xl,
     backgroundColor: colors.card,
   },
+  title: { paddingVertical: space.sm },
   tall: { flexGrow: 1 },
   header: { paddingLeft: space.md, paddingRight: space.sm, paddingTop: space.sm },
   part: { padding: space.md, paddingTop: space.xs, gap: space.gap },

@@ -97,6 +97,6 @@ export function ErrorNotice({ error, onRetry }: Partial<FailureProps>) {
 }
 
 const styles = StyleSheet.create({
-  state: { flexGrow: 1, justifyContent: 'center', padding: space.md, paddingBottom: space.xl },
+  state: { flexGrow: 1, justifyContent: 'center', padding: space.md },
   title: { marginTop: space.sm },
 });

@@ -1,7 +1,7 @@
 import { render, screen, within } from '@testing-library/react-native';
 
 import { i18n } from '@/i18n';
-import { typeset } from '@/services/maths/typeset';
+import { splitPrompt, typeset } from '@/services/maths/typeset';
 
 import { MathText } from './MathText';
 
@@ -45,4 +45,19 @@ test.each([
 test('a formula keeps its full stop, and breaks after a sign only when it must', () => {
   expect(wordsOf('So $100+200=300$.')).toEqual(['So', '100 + 200 = 300.']);
   expect(wordsOf('So $100+200=300$.', 6)).toEqual(['So', '100 +', '200 =', '300.']);
+});
+
+test('short brackets are not broken', () => {
+  expect(wordsOf('$(6;4;-8)+(x-2)$', 6)).toEqual(['(6; 4; −8) +', '(x − 2)']);
+});
+
+test.each([
+  ['Work it out:\n$13 - 5$', 'Work it out:'],
+  ['What is printed?\nif x:\n    print(x)', 'What is printed?'],
+  ['Dice rolls:\n5, 6, 1\nHow many were odd?', null],
+  ['Find $x:\n2$ now', null],
+])('the prompt of %j is %j', (text, prompt) => {
+  const parts = splitPrompt(text);
+  expect(parts.prompt).toBe(prompt);
+  expect([parts.prompt, parts.body].filter(Boolean).join('\n')).toBe(text);
 });

@@ -9,7 +9,8 @@ import { spokenLabel } from '../../../contract/maths/spokenLabel';
 import { BoxView, type Pen } from './BoxView';
 
 const LINE_HEIGHT = 1.4;
-const INDENT_WIDTH = 0.5;
+const LINE_GAP = 0.2;
+const INDENT_WIDTH = 0.35;
 /** Text that is large already grows no further than this. */
 const LARGEST_SIZE = 36;
 
@@ -54,10 +55,19 @@ export const MathText = memo(function MathText(props: MathTextProps) {
     <Line key={place} line={line} pen={pen} centered={centered && lines.length === 1} />
   ));
 
-  if (!text.includes('$')) return <View accessible>{drawn}</View>;
+  const spacing = { rowGap: LINE_GAP * pen.em };
+
+  if (!text.includes('$'))
+    return (
+      <View accessible style={spacing}>
+        {drawn}
+      </View>
+    );
   return (
     <View accessible role="math" aria-label={spokenLabel(text, language)}>
-      <View aria-hidden>{drawn}</View>
+      <View aria-hidden style={spacing}>
+        {drawn}
+      </View>
     </View>
   );
 });

@@ -40,7 +40,7 @@ function useArrangement(options: string[]) {
   const isGrid = widest * useScaledSize(19) <= halfRoom;
   return isGrid
     ? { isGrid, size: fitsLarge ? 26 : 19, inset: pageWidth - halfRoom }
-    : { isGrid, size: widest > 24 ? 16 : 18, inset: SIDES };
+    : { isGrid, size: widest > 14 ? 16 : 20, inset: SIDES };
 }
 
 export function AnswerTiles({

@@ -80,7 +80,8 @@ export function Player({ attempt, draft, deadline, sendFailure, onLeave }: Playe
           position={position}
           answeredCount={questions.length - blanks}
           deadline={deadline}
-          isOffline={!isConnected || isUnreachable(sendFailure)}
+          // Practice says so under the answer, and here it would move the tiles.
+          isOffline={!isPractice && (!isConnected || isUnreachable(sendFailure))}
           onOverview={() => setOverlay('overview')}
           onLeave={deadline === null ? onLeave : () => setOverlay('leave')}
         />

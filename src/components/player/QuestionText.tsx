@@ -3,17 +3,22 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLanguage } from '@/i18n';
+import { splitPrompt, unwrappedWidth } from '@/services/maths/typeset';
 import { space } from '@/theme';
 
 import { spokenLabel } from '../../../contract/maths/spokenLabel';
-import { MathText } from '../maths/MathText';
+import { Card } from '../kit';
+import { MathText, usePageWidth } from '../maths/MathText';
+
+const ONE_LINE_SIZES = [40, 32, 28, 24];
 
 /** A first-grader's sum fills the page; a long word problem is set smaller, and on the left. */
-function settingFor(text: string) {
+function settingFor(text: string, pageWidth: number) {
   const length = text.replace(/\\[a-z]+|[${}^_]/gi, '').length;
-  if (length <= 18) return { size: 34, centered: true };
-  if (length <= 70) return { size: 24, centered: true };
-  return length <= 140 ? { size: 20, centered: true } : { size: 18, centered: false };
+  if (text.includes('\n') || length > 140) return { size: length > 140 ? 18 : 20 };
+  const width = unwrappedWidth(text) + 1;
+  const size = ONE_LINE_SIZES.find((candidate) => width * candidate <= pageWidth);
+  return { size: size ?? (length <= 70 ? 24 : 20), centered: true };
 }
 
 interface QuestionTextProps {
@@ -25,15 +30,25 @@ interface QuestionTextProps {
 
 export function QuestionText({ text, number, fills }: QuestionTextProps) {
   const { t } = useTranslation();
+  const pageWidth = usePageWidth();
+  const { prompt, body } = splitPrompt(text);
+  const isListing = prompt !== null && body.includes('\n');
   useAnnouncement(`${t('result.question', { number })}. ${spokenLabel(text, useLanguage())}`);
   return (
     <View testID="question" aria-live="polite" style={[styles.question, fills && styles.filling]}>
-      <MathText key={number} text={text} bold {...settingFor(text)} />
+      {prompt !== null && <MathText text={prompt} size={20} bold={isListing} centered />}
+      {isListing ? (
+        <Card>
+          <MathText text={body} size={18} inset={2 * space.md} />
+        </Card>
+      ) : (
+        <MathText text={body} bold {...settingFor(body, pageWidth)} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  question: { minHeight: 120, justifyContent: 'center', paddingVertical: space.sm },
+  question: { minHeight: 120, justifyContent: 'center', gap: space.gap, paddingVertical: space.sm },
   filling: { flexGrow: 1 },
 });

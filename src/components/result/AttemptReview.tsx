@@ -1,4 +1,3 @@
-import ChartBar from 'lucide-react-native/icons/chart-bar';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -10,10 +9,10 @@ import { useDates } from '@/i18n/dates';
 import { space } from '@/theme';
 
 import type { AttemptResult } from '../../../contract/api/attempts';
-import { AppText, Card, Chips, Column, Notice, Row, SectionCard } from '../kit';
-import { BarRow } from './BarRow';
+import { AppText, Card, Chips, Column, Notice, Row } from '../kit';
 import { ReviewCard } from './ReviewCard';
 import { ScoreRing } from './ScoreRing';
+import { TopicBreakdown } from './TopicBreakdown';
 
 /** A finished attempt, for the pupil or a parent: the score, the topics, then every question. */
 export function AttemptReview({ result }: { result: AttemptResult }) {
@@ -22,7 +21,6 @@ export function AttemptReview({ result }: { result: AttemptResult }) {
   const [filter, setFilter] = useState<'all' | 'mistakes'>('all');
   const { correct, total, topics } = result;
   const mistakes = total - correct;
-  const weakestFirst = [...topics].sort((a, b) => a.correct / a.total - b.correct / b.total);
 
   return (
     <>
@@ -54,18 +52,7 @@ export function AttemptReview({ result }: { result: AttemptResult }) {
         <Notice mood="right" icon={CircleCheck} text={t('result.packCompleted')} />
       )}
 
-      {topics.length > 1 && (
-        <SectionCard icon={ChartBar} title={t('result.byTopic')}>
-          {weakestFirst.map((topic) => (
-            <BarRow
-              key={topic.topicId}
-              name={topic.name}
-              value={`${topic.correct}/${topic.total}`}
-              share={topic.correct / topic.total}
-            />
-          ))}
-        </SectionCard>
-      )}
+      {topics.length > 1 && <TopicBreakdown topics={topics} />}
 
       <AppText variant="heading" level={2} style={styles.heading}>
         {t('result.questions')}

@@ -1,3 +1,5 @@
+import { useLargeText } from '@/theme';
+
 import { AppText, Column, Meter, Row } from '../kit';
 
 interface BarRowProps {
@@ -9,9 +11,10 @@ interface BarRowProps {
 
 /** A name and its figure, over a bar. */
 export function BarRow({ name, value, share }: BarRowProps) {
+  const isLarge = useLargeText();
   return (
     <Column gap="xs" accessible>
-      <Row spread gap="md">
+      <Row spread gap={isLarge ? 'xs' : 'md'} wrap={isLarge}>
         <AppText variant="small">{name}</AppText>
         <AppText variant="small" bold style={{ flexShrink: 0 }}>
           {value}

@@ -23,7 +23,7 @@ export const common = defineMessages({
     ru: 'Ответы и данные сохранены.',
   },
   askForAccess: {
-    az: 'Valideynindən abunəliyi aktivləşdirməsini xahiş et',
+    az: 'Valideynindən abunəliyi açmasını istə',
     en: 'Ask your parent to activate access',
     ru: 'Попроси родителя активировать доступ',
   },

@@ -44,7 +44,7 @@ export const errors = defineMessages({
     ru: 'У этого аккаунта нет на это прав.',
   },
   access_required: {
-    az: 'Valideynindən abunəliyi aktivləşdirməsini xahiş et',
+    az: 'Valideynindən abunəliyi açmasını istə',
     en: 'Ask your parent to activate access',
     ru: 'Попроси родителя активировать доступ',
   },

@@ -9,6 +9,13 @@ export const kinds = defineMessages({
 
 export const result = defineMessages({
   title: { az: 'Nəticə', en: 'Result', ru: 'Результат' },
+  excellent: { az: 'Əla nəticə!', en: 'Excellent!', ru: 'Отлично!' },
+  good: { az: 'Afərin!', en: 'Well done!', ru: 'Хорошая работа!' },
+  keepGoing: {
+    az: 'Gəl səhvlərə baxaq',
+    en: 'Let’s learn from this one',
+    ru: 'Давай разберём ошибки',
+  },
   expired: {
     az: 'Vaxt bitdi. Cavabsız suallar səhv sayılır.',
     en: 'Time ran out. Unanswered questions count as wrong.',
@@ -32,6 +39,12 @@ export const result = defineMessages({
     ru: 'Сборник пройден! В следующий раз начнётся новый круг.',
   },
   byTopic: { az: 'Mövzular üzrə', en: 'By topic', ru: 'По темам' },
+  allTopics: {
+    az: 'Bütün mövzular ({{number}})',
+    en: 'All topics ({{number}})',
+    ru: 'Все темы ({{number}})',
+  },
+  fewerTopics: { az: 'Daha az', en: 'Show fewer', ru: 'Свернуть' },
   questions: { az: 'Suallar', en: 'Questions', ru: 'Вопросы' },
   all: { az: 'Hamısı ({{number}})', en: 'All ({{number}})', ru: 'Все ({{number}})' },
   mistakes: { az: 'Səhvlər ({{number}})', en: 'Mistakes ({{number}})', ru: 'Ошибки ({{number}})' },

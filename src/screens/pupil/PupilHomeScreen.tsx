@@ -96,6 +96,6 @@ export function PupilHomeScreen({ navigation }: PupilScreenProps<'Home'>) {
 }
 
 const styles = StyleSheet.create({
-  tiles: { alignItems: 'stretch' },
+  tiles: { flexGrow: 1, alignItems: 'stretch', alignContent: 'stretch' },
   half: { flexGrow: 1, minWidth: '45%' },
 });

@@ -1,10 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, QueryPage } from '@/components/kit';
+import { AppText, Button, QueryPage } from '@/components/kit';
 import { AttemptReview } from '@/components/result/AttemptReview';
 import { useApiQuery } from '@/hooks/useApi';
 
 import type { PupilScreenProps } from './routes';
+
+/** Rounds adapt until a pupil gets about 60% right, so half is already a good round. */
+const GOOD_PERCENT = 50;
+
+function cheerFor(percent: number) {
+  if (percent >= 80) return 'result.excellent';
+  return percent >= GOOD_PERCENT ? 'result.good' : 'result.keepGoing';
+}
 
 export function ResultScreen({ navigation, route }: PupilScreenProps<'Result'>) {
   const { t } = useTranslation();
@@ -20,7 +28,18 @@ export function ResultScreen({ navigation, route }: PupilScreenProps<'Result'>) 
       query={query}
       footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
     >
-      {(result) => <AttemptReview result={result} />}
+      {(result) => (
+        <>
+          <AppText
+            variant="title"
+            tone={result.percent >= GOOD_PERCENT ? 'right' : 'link'}
+            centered
+          >
+            {t(cheerFor(result.percent))}
+          </AppText>
+          <AttemptReview result={result} />
+        </>
+      )}
     </QueryPage>
   );
 }

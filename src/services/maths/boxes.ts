@@ -27,6 +27,7 @@ const SIGNS_OF_A_NUMBER = new Set('+−±∓');
 const OPENING = new Set('([{');
 const CLOSING = new Set(')]}');
 const SMALLEST_SIZE = 0.6;
+const SHORT_BRACKET_NODES = 8;
 
 /** Errs on the wide side, for bold Inter. */
 export function estimateWidth(text: string) {
@@ -92,6 +93,15 @@ function gapAfter(nodes: FormulaNode[], place: number): Gap {
   const base = nodes.slice(0, place + 1).findLast((candidate) => !isScript(candidate));
   if (base?.type === 'function') return OPENING.has(signOf(next)) ? 'none' : 'fixed';
   return next.type === 'function' && node?.type !== 'symbol' ? 'fixed' : 'none';
+}
+
+/** A point's coordinates, or a factor such as (x − 2), read better unbroken. */
+function isInShortBrackets(nodes: FormulaNode[], place: number) {
+  const isBracket = (node: FormulaNode) => OPENING.has(signOf(node)) || CLOSING.has(signOf(node));
+  const from = nodes.slice(0, place).findLastIndex(isBracket);
+  const to = place + 1 + nodes.slice(place + 1).findIndex(isBracket);
+  const isEnclosed = OPENING.has(signOf(nodes[from])) && CLOSING.has(signOf(nodes[to]));
+  return isEnclosed && to - from <= SHORT_BRACKET_NODES;
 }
 
 function scriptsBox(
@@ -174,7 +184,8 @@ function nodeBoxes(nodes: FormulaNode[], size: number, isTight: boolean): Box[] 
 export function formulaParts(nodes: FormulaNode[], size = 1, isTight = false): Box[] {
   const parts: Box[][] = [[]];
   for (const [place, box] of nodeBoxes(nodes, size, isTight).entries()) {
-    const gap = isTight ? 'none' : gapAfter(nodes, place);
+    const wanted = isTight ? 'none' : gapAfter(nodes, place);
+    const gap = wanted === 'breakable' && isInShortBrackets(nodes, place) ? 'fixed' : wanted;
     parts.at(-1)?.push(box, ...(gap === 'fixed' ? [textBox(NO_BREAK_SPACE, size)] : []));
     if (gap === 'breakable') parts.push([]);
   }

@@ -52,3 +52,12 @@ export const unwrappedWidth = (text: string) =>
       words.reduce((sum, { width }) => sum + width + SPACE_WIDTH, -SPACE_WIDTH),
     ),
   );
+
+/** Parts an opening instruction, such as "Work it out:", from the sum or program that follows it. */
+export function splitPrompt(text: string): { prompt: string | null; body: string } {
+  const [, prompt, body] = /^(.*[?:.])\r?\n([^]*\S)\s*$/.exec(text) ?? [];
+  if (!prompt || !body) return { prompt: null, body: text };
+  const endsInsideFormula = (prompt.replaceAll('\\$', '').split('$').length - 1) % 2 === 1;
+  const asksLast = /[^\s=]\?$/.test(body);
+  return endsInsideFormula || asksLast ? { prompt: null, body: text } : { prompt, body };
+}
