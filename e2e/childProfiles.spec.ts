@@ -120,7 +120,7 @@ test('an edit keeps the history, and the ID can be copied later', async ({ page,
   await button(page, 'Copy the ID').click();
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(pupil.loginId);
 
-  await button(page, 'Edit details').click();
+  await row(page, 'Edit details').click();
   await field(page, 'Child’s first name').fill('Aysu');
   await pick(page, '6');
   await searchPlace(page, 'cityId', 'imisli');
