@@ -30,7 +30,7 @@ export function tri(parts: TemplateStringsArray, ...values: Wording[]): Localize
       .replaceAll('\\n', '\n')
       .replace(/«(\d+)»/g, (_, place) => localize(nth(values, +place))[language]);
     const text = agreeWithNumbers(filled);
-    return language === 'en' ? text : text.replaceAll('×', '·').replaceAll('÷', ':');
+    return language === 'en' ? text : text.replaceAll(' × ', ' · ').replaceAll('÷', ':');
   });
 }
 
@@ -66,12 +66,15 @@ export interface Child extends Character {
   than: Localized;
   /** Leylada, Leyla (has), (у) Лейлы. */
   at: Localized;
+  /** Лейле (пять лет). */
+  ruDative: string;
 }
 
 const CHILDREN: readonly Child[] = CHARACTERS.map((who) => {
   const vowel = who.azGenitive.endsWith('in') ? 'ə' : 'a';
   return {
     ...who,
+    ruDative: who.ruGenitive.replace(/а$/, 'у').replace(/ы$/, 'е'),
     of: say(who.azGenitive, `${who.en}'s`, who.ruGenitive),
     than: say(`${who.az}d${vowel}n`, who.en, who.ruGenitive),
     at: say(`${who.az}d${vowel}`, who.en, who.ruGenitive),
@@ -105,10 +108,18 @@ export function numeric(
   slips: readonly number[],
   explanation: Localized,
 ): Draft {
-  const miscounts = [-1, 1, -2, 2, -3, 3, 4].map((step) => right + step);
+  const miscounts = [1, -1, 2, -2, 3, -3, 4].map(
+    (step) => right + step * (right % 2 === 0 ? 1 : -1),
+  );
   const wrong = [...slips, ...miscounts].filter((value) => Number.isInteger(value) && value > 0);
   return choice(question, right, wrong, explanation);
 }
+
+/** Drops the wrong options that exceed what the question allows. */
+export const atMost = (most: number, draft: Draft): Draft => ({
+  ...draft,
+  wrong: draft.wrong.filter((option) => Number(option) <= most),
+});
 
 export interface Clue<World> {
   text: Localized;

@@ -8,6 +8,7 @@ import {
   kind,
   nth,
   numeric,
+  ordinal,
   phrases,
   pinDown,
   tri,
@@ -46,7 +47,7 @@ function petPuzzle(dice: Dice, level: number, grade: number) {
   return {
     cast,
     truth,
-    asked: level === 5 ? size - 1 : dice.int(size - 2, size - 1),
+    asked: level === 1 || level === 5 ? size - 1 : dice.int(size - 2, size - 1),
     story: tri`${names} — hərəsinin bir heyvanı var: ${joined(pets)}.\n${facts}
       ${names} have one pet each: ${joined(pets)}.\n${facts}
       ${names} держат по одному питомцу: ${joined(pets)}.\n${facts}`,
@@ -73,7 +74,7 @@ export const whichPet = kind('which-pet', (dice, level, grade) => {
   const who = nth(cast, asked);
   return choice(
     tri`${story}\n${who.of} heyvanı hansıdır?
-      ${story}\nWhich pet has ${who}?
+      ${story}\nWhich pet does ${who} have?
       ${story}\nКакой питомец у ${who.of}?`,
     nth(truth, asked),
     truth,
@@ -93,8 +94,8 @@ export const secretNumber = kind('secret-number', (dice, level, grade) => {
     const high = low + others.length + 2;
     if (Math.max(right, ...others) >= high) return null;
     return choice(
-      tri`Ədəd ${low} ilə ${high} arasındadır, amma ${joined(others, ' və ')} deyil. Bu hansı ədəddir?
-        A number is between ${low} and ${high}, but it is not ${joined(others, ' or ')}. What is it?
+      tri`Ədəd ${low} ədədindən böyük, ${high} ədədindən kiçikdir, amma ${joined(others, ' və ')} deyil. Bu hansı ədəddir?
+        A number is more than ${low} and less than ${high}, but it is not ${joined(others, ' or ')}. What is it?
         Число больше ${low} и меньше ${high}, но это не ${joined(others, ' и не ')}. Какое это число?`,
       right,
       [...others, low, high, high + 1, low - 1],
@@ -105,9 +106,9 @@ export const secretNumber = kind('secret-number', (dice, level, grade) => {
   }
   if (fitting.length > 1) return null;
   return numeric(
-    tri`Ədəd ${low} ilə ${low + 4} arasındadır və ${parity} ədəddir. Bu hansı ədəddir?
-      A number is between ${low} and ${low + 4}, and it is ${parity}. What is it?
-      Число больше ${low}, меньше ${low + 4} и ${parity}. Какое это число?`,
+    tri`Ədəd ${parity} ədəddir, ${low} ədədindən böyük, ${low + 4} ədədindən kiçikdir. Bu hansı ədəddir?
+      A number is more than ${low} and less than ${low + 4}, and it is ${parity}. What is it?
+      Задумано ${parity} число больше ${low} и меньше ${low + 4}. Какое это число?`,
     low + 2,
     [low + 1, low + 3, low + 5, low - 1],
     tri`Aradakı ədədlər: ${inside.join(', ')}. Onlardan yalnız ${low + 2} ${parity} ədəddir.
@@ -207,8 +208,8 @@ export const halfRightForecasts = kind(
     const clues = pinDown(dice, orderings(cast), truth, forecasts);
     if (!clues || clues.length > (level < 3 ? 3 : 4)) return null;
     return choice(
-      tri`${joined(cast)} yarışıb müxtəlif yerlər tutdular. Hər proqnozun bir yarısı düz, digəri səhv çıxdı:\n${clueLines(clues)}\n${place} nömrəli yeri kim tutdu?
-      ${joined(cast)} raced, with no ties. In each forecast of places, one half was right and the other wrong:\n${clueLines(clues)}\nWho took place ${place}?
+      tri`${joined(cast)} yarışıb müxtəlif yerlər tutdular. Hər proqnozun bir yarısı düz, digəri səhv çıxdı:\n${clueLines(clues)}\n${ordinal(place)} yeri kim tutdu?
+      ${joined(cast)} raced, with no ties. In each forecast of places, one half was right and the other wrong:\n${clueLines(clues)}\nWho came ${ordinal(place)}?
       ${joined(cast)} заняли в забеге разные места. В каждом прогнозе одна половина верна, а другая нет:\n${clueLines(clues)}\nКто занял ${place}-е место?`,
       nth(truth, place - 1),
       cast,

@@ -1,5 +1,5 @@
 import { span, sum, type Dice } from '../../kit';
-import { choice, cyclic, joined, kind, nth, numeric, phrases, tri } from '../drafting';
+import { choice, cyclic, joined, kind, nth, numeric, ordinal, phrases, tri } from '../drafting';
 
 const ARROWS = ['↑', '→', '↓', '←'];
 const COMPASS = phrases(
@@ -67,7 +67,7 @@ export const wayHome = kind('way-home', (dice, level, grade) => {
   if (across + up < 2) return null;
   return numeric(
     tri`Böcək damalarla belə getdi: ${line}. Belə addımlarla başlanğıca ən azı neçə addıma qayıdar?
-      A beetle walked on squares: ${line}. What is the fewest such steps back to the start?
+      A beetle walked on squares: ${line}. How many such steps is its shortest way back?
       Жук прошёл по клеткам: ${line}. За какое наименьшее число таких шагов он вернётся к началу?`,
     across + up,
     [moves.length],
@@ -86,10 +86,10 @@ export const liftRide = kind('lift-ride', (dice, level, grade) => {
     ? `${end} + ${down} − ${up} = ${start}`
     : `${start} + ${up} − ${down} = ${end}`;
   const question = isReverse
-    ? tri`Lift ${up} mərtəbə qalxdı, ${down} mərtəbə düşdü və ${end} nömrəli mərtəbədə dayandı. O, hansı mərtəbədən başlamışdı?
+    ? tri`Lift ${up} mərtəbə qalxdı, ${down} mərtəbə düşdü və ${ordinal(end)} mərtəbədə dayandı. O, hansı mərtəbədən başlamışdı?
       A lift went up ${up} floors and down ${down}, and stopped at floor ${end}. Where did it start?
       Лифт поднялся на ${up} {этаж|этажа|этажей}, спустился на ${down} и оказался на ${end}-м. С какого этажа он начал?`
-    : tri`Lift ${start} nömrəli mərtəbədən ${up} mərtəbə qalxdı, sonra ${down} mərtəbə düşdü. İndi hansı mərtəbədədir?
+    : tri`Lift ${ordinal(start)} mərtəbədən ${up} mərtəbə qalxdı, sonra ${down} mərtəbə düşdü. İndi hansı mərtəbədədir?
       From floor ${start} a lift went up ${up} floors and down ${down}. Where is it now?
       С ${start}-го этажа лифт поднялся на ${up} {этаж|этажа|этажей} и спустился на ${down}. На каком он этаже?`;
   return numeric(

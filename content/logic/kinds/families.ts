@@ -11,7 +11,7 @@ export const ageGap = kind('age-gap', (dice, level, grade) => {
   return numeric(
     tri`${a.of} ${young}, ${b.of} ${old} yaşı var. ${a.of} ${young + years} yaşı olanda ${b.of} neçə yaşı olacaq?
       ${a} is ${young} and ${b} is ${old}. How old will ${b} be when ${a} is ${young + years}?
-      Возраст ${a.of} — ${young}, а ${b.of} — ${old}. Каким будет возраст ${b.of}, когда возраст ${a.of} станет ${young + years}?`,
+      ${a.ruDative} ${young} {год|года|лет}, а ${b.ruDative} — ${old}. Сколько лет будет ${b.ruDative}, когда ${a.ruDative} исполнится ${young + years}?`,
     right,
     [old, right + years],
     tri`Yaş fərqi dəyişmir: ${old} − ${young} = ${gap}. Deməli, ${young + years} + ${gap} = ${right}.
@@ -30,7 +30,7 @@ export const agesTogether = kind('ages-together', (dice, level, grade) => {
   return numeric(
     tri`${count} uşağın yaşları cəmi ${total} edir. ${years} il sonra bu cəm neçə olacaq?
       The ages of ${count} children add up to ${total}. What will they add up to in ${years} {year|years}?
-      Детей ${count}, и вместе им ${total} {год|года|лет}. Сколько лет им будет вместе через ${years} {год|года|лет}?`,
+      Сумма возрастов ${count} детей — ${total} {год|года|лет}. Какой она станет через ${years} {год|года|лет}?`,
     right,
     [total + years, right + years],
     tri`Uşaqların hər biri böyüyür: ${work} = ${right}.

@@ -121,7 +121,7 @@ export const paintedBlock = kind('painted-block', (dice, level) => {
     [`${a} × ${b} × ${c}`, `2 × (${a * b} + ${b * c} + ${a * c})`, `4 × (${a} + ${b} + ${c})`],
     faces,
   );
-  const [size, right] = [`${a + 2} × ${b + 2} × ${c + 2}`, nth(counts, faces)];
+  const [size, right] = [`${a + 2}×${b + 2}×${c + 2}`, nth(counts, faces)];
   return numeric(
     tri`${size} ölçülü taxta bloku boyayıb vahid kublara doğradılar. Neçə kubun ${nth(PAINTED, faces)}?
       A block of size ${size} is painted and cut into unit cubes. How many have ${nth(PAINTED, faces)}?

@@ -121,7 +121,7 @@ export const overtaking = kind('overtaking', (dice, level, grade) => {
   return numeric(
     tri`${who} qaçışda ${ordinal(start)} idi. O, ${passed} nəfəri ötdü, sonra ${lost} nəfər onu ötdü. İndi o neçəncidir?
       ${who} was ${ordinal(start)} in a race, passed ${passed} runners and was then passed by ${lost}. What is ${who.of} place now?
-      ${who} бежит на ${start}-м месте, обгоняет ${passed} {бегуна|бегунов|бегунов}, а потом пропускает вперёд ${lost}. Какое теперь место у ${who.of}?`,
+      ${who} занимает в забеге ${start}-е место, обгоняет ${passed} {бегуна|бегунов|бегунов}, а потом пропускает вперёд ${lost}. Какое теперь место у ${who.of}?`,
     end,
     [start + passed - lost],
     tri`Ötəndə yerin nömrəsi azalır, geri qalanda artır: ${work}.
@@ -134,7 +134,7 @@ export const roundTable = kind('round-table', (dice, level, grade) => {
   const half = someCount(dice, level, grade) + 1;
   const seat = dice.int(1, half);
   return numeric(
-    tri`Dəyirmi masa ətrafındakı stullar bərabər aralıqla düzülüb və birdən başlayaraq nömrələnib. ${seat} və ${seat + half} nömrəli stullar üzbəüzdür. Neçə stul var?
+    tri`Dəyirmi masa ətrafındakı stullar bərabər aralıqla düzülüb və ardıcıl nömrələnib. ${seat} və ${seat + half} nömrəli stullar üzbəüzdür. Neçə stul var?
       Chairs stand evenly round a table, numbered in order from one. Chair ${seat} is opposite chair ${seat + half}. How many chairs are there?
       Стулья стоят вокруг круглого стола через равные промежутки и пронумерованы подряд с единицы. Стул ${seat} стоит напротив стула ${seat + half}. Сколько всего стульев?`,
     2 * half,
@@ -221,7 +221,7 @@ export const moreAndFewer = kind('more-and-fewer', (dice, level, grade) => {
   );
   return numeric(
     tri`${cast[0].of} ${start} qozu var. ${joined(facts, ' ')} ${last.of} neçə qozu var?
-      ${cast[0]} has ${start} walnuts. ${joined(facts, ' ')} How many has ${last}?
+      ${cast[0]} has ${start} walnuts. ${joined(facts, ' ')} How many does ${last} have?
       У ${cast[0].of} ${start} {орех|ореха|орехов}. ${joined(facts, ' ')} Сколько орехов у ${last.of}?`,
     right,
     [2 * start - right, right - 2 * nth(steps, -1)],
@@ -236,19 +236,19 @@ function lineClues(cast: Child[], level: number): Clue<Child[]>[] {
   const relations = bothWays(cast).flatMap(([a, b]): Clue<Child[]>[] =>
     [
       {
-        fits: (line) => gap(line, a, b) > 0,
+        fits: (line: Child[]) => gap(line, a, b) > 0,
         text: tri`${a} ${b.than} qabaqdadır.
       ${a} is somewhere ahead of ${b}.
       ${a} где-то впереди ${b.of}.`,
       },
       {
-        fits: (line) => Math.abs(gap(line, a, b)) === 1,
+        fits: (line: Child[]) => Math.abs(gap(line, a, b)) === 1,
         text: tri`${a} və ${b} yanaşıdır.
       ${a} and ${b} are neighbours.
       ${a} и ${b} — соседи.`,
       },
       {
-        fits: (line) => Math.abs(gap(line, a, b)) > 1,
+        fits: (line: Child[]) => Math.abs(gap(line, a, b)) > 1,
         text: tri`${a} və ${b} yanaşı deyil.
       ${a} and ${b} are not neighbours.
       ${a} и ${b} — не соседи.`,

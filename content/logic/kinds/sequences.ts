@@ -102,7 +102,7 @@ const scaled: Maker = (dice, level) => {
     level < 4 ? 2 : 3,
     level === 1 ? 0 : dice.int(1, level + 1) * (level % 2 === 1 ? -1 : 1),
   ];
-  const [start, step] = [dice.int(2, 14), `× ${factor}${shift === 0 ? '' : `, ${signed(shift)}`}`];
+  const [start, step] = [dice.int(2, 14), `×${factor}${shift === 0 ? '' : `, ${signed(shift)}`}`];
   return {
     terms:
       start * factor + shift <= start ? [] : grown([start], 5, (last) => last * factor + shift),

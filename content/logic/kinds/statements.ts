@@ -72,18 +72,18 @@ export const negateBound = kind(
 );
 
 const QUANTIFIERS = [
-  (a: string, b: string) => tri`Hər ${a} ${b} sayılır.
+  (a: string, b: string) => tri`Hər ${a} fiquru ${b} növündədir.
     Every ${a} is ${b}.
-    Каждый ${a} — ${b}.`,
-  (a: string, b: string) => tri`Ən azı bir ${a} ${b} sayılmır.
+    Каждая фигура ${a} — это ${b}.`,
+  (a: string, b: string) => tri`Ən azı bir ${a} fiquru ${b} deyil.
     Some ${a} is not ${b}.
-    Хотя бы один ${a} — не ${b}.`,
-  (a: string, b: string) => tri`Heç bir ${a} ${b} sayılmır.
+    Хотя бы одна фигура ${a} — не ${b}.`,
+  (a: string, b: string) => tri`Heç bir ${a} fiquru ${b} deyil.
     No ${a} is ${b}.
-    Ни один ${a} — не ${b}.`,
-  (a: string, b: string) => tri`Ən azı bir ${a} ${b} sayılır.
+    Ни одна фигура ${a} — не ${b}.`,
+  (a: string, b: string) => tri`Ən azı bir ${a} fiquru ${b} növündədir.
     Some ${a} is ${b}.
-    Хотя бы один ${a} — ${b}.`,
+    Хотя бы одна фигура ${a} — это ${b}.`,
 ];
 const sentence = (form: string, names: Record<string, string>) =>
   nth(QUANTIFIERS, 'AOEI'.indexOf(form.charAt(0)))(

@@ -1,5 +1,5 @@
 import { span, sum, type Dice } from '../../kit';
-import { joined, kind, nth, numeric, phrases, tri } from '../drafting';
+import { atMost, joined, kind, nth, numeric, phrases, tri } from '../drafting';
 import { someCount } from './queues';
 
 const COLOURS = phrases(
@@ -17,8 +17,8 @@ function bagOfBalls(dice: Dice, level: number, grade: number) {
   const ask = (
     goal: typeof contents,
   ) => tri`Torbada toplar var: ${contents}. Mütləq ${goal} çıxması üçün baxmadan ən azı neçə top götürmək lazımdır?
-    A bag holds balls: ${contents}. How few can you take without looking and be sure of ${goal}?
-    В мешке шары: ${contents}. Какое наименьшее число шаров надо взять не глядя, чтобы среди них точно нашлось вот что: ${goal}?`;
+    A bag holds balls: ${contents}. What is the least number to take without looking, to be sure of ${goal}?
+    В мешке шары: ${contents}. Какое наименьшее число шаров надо взять не глядя, чтобы наверняка вытащить ${goal}?`;
   return { counts, ask };
 }
 
@@ -84,13 +84,13 @@ export const heavyCoin = kind('heavy-coin', (dice, level) => {
   const coins = dice.int(below + 1, reach);
   return numeric(
     tri`${coins} sikkədən biri digərlərindən ağırdır. Onu çəki daşı olmayan gözlü tərəzidə mütləq tapmaq üçün ən azı neçə çəkmə lazımdır?
-      One of ${coins} coins is heavier than the rest. How few weighings on a two-pan balance are sure to find it?
+      One of ${coins} coins is heavier than the rest. What is the least number of weighings on a two-pan balance that is sure to find it?
       Монет ${coins}, одна из них тяжелее остальных. За какое наименьшее число взвешиваний на чашечных весах её точно можно найти?`,
     weighings,
     [Math.ceil(Math.log2(coins))],
     tri`Hər çəkmədə sikkələri üç qrupa bölürük. ${weighings - 1} çəkmə ${below}, ${weighings} çəkmə isə ${reach} sikkəyə çatır.
       Each weighing picks one of three groups. With ${weighings - 1} you can handle ${below} coins, and with ${weighings} up to ${reach}.
-      Каждое взвешивание выбирает одну из трёх групп. Предел для ${weighings - 1} — это ${below}, а для ${weighings} — уже ${reach}.`,
+      Каждое взвешивание выбирает одну из трёх групп. За ${weighings - 1} {взвешивание|взвешивания|взвешиваний} можно проверить не больше ${below} монет, а за ${weighings} — до ${reach}.`,
   );
 });
 
@@ -104,7 +104,7 @@ export const falseBag = kind(
     ];
     const [bag, full] = [dice.int(2, bags - 1), (weight * bags * (bags + 1)) / 2];
     const total = full - bag * loss;
-    return numeric(
+    const draft = numeric(
       tri`${bags} kisədən birində sikkələr ${weight - loss} q, qalanlarında ${weight} q gəlir. Hər kisədən nömrəsi qədər (1, 2, …) sikkə götürdülər: cəmi ${total} q. Yüngül sikkələr hansı kisədədir?
       Of ${bags} bags, one has ${weight - loss} g coins and the rest ${weight} g coins. From each bag we take as many coins as its number (1, 2, …): ${total} g in all. Which bag is light?
       В одном из ${bags} мешков монеты по ${weight - loss} г, в остальных — по ${weight} г. Из каждого взяли столько монет, каков его номер (1, 2, …): всего ${total} г. В каком мешке лёгкие монеты?`,
@@ -114,6 +114,7 @@ export const falseBag = kind(
       All full-weight coins would make ${full} g. The number of light coins names the bag: (${full} − ${total}) ÷ ${loss} = ${bag}.
       Без лёгких монет вышло бы ${full} г. Число лёгких монет и есть номер мешка: (${full} − ${total}) ÷ ${loss} = ${bag}.`,
     );
+    return atMost(bags, draft);
   },
   [2, 3, 4, 5],
 );
@@ -122,7 +123,7 @@ export const winningTake = kind('winning-take', (dice, level, grade) => {
   const [most, spare] = [dice.int(4, 5 + level), level > 3 ? 1 : 0];
   const take = dice.int(1, most);
   const left = (most + 1) * dice.int(1, level < 2 ? 2 : level + grade - 3) + spare;
-  const { wrong, ...draft } = numeric(
+  const draft = numeric(
     tri`Masada ${left + take} daş var. İki oyunçu növbə ilə 1–${most} daş götürür. Son daşı götürən ${spare ? 'uduzur' : 'udur'}. Birinci oyunçu mütləq udmaq üçün əvvəlcə neçə daş götürməlidir?
       There are ${left + take} stones. Two players take turns to take 1–${most}. Whoever takes the last one ${spare ? 'loses' : 'wins'}. How many should the first player take to be sure of winning?
       На столе ${left + take} {камень|камня|камней}. Двое по очереди берут от 1 до ${most}. Взявший последний ${spare ? 'проигрывает' : 'выигрывает'}. Сколько надо взять первым ходом, чтобы точно выиграть?`,
@@ -132,7 +133,7 @@ export const winningTake = kind('winning-take', (dice, level, grade) => {
       Take ${take} and leave ${left}. Then top up each of the rival's moves to ${most + 1}, and the last stone is ${spare ? "the rival's" : 'yours'}.
       Возьми ${take} и оставь ${left}. Затем дополняй каждый ход соперника до ${most + 1}: последний камень достанется ${spare ? 'ему' : 'тебе'}.`,
   );
-  return { ...draft, wrong: wrong.slice(0, most) };
+  return atMost(most, draft);
 });
 
 export const levelThePiles = kind(
@@ -150,7 +151,7 @@ export const levelThePiles = kind(
       : tri`Topaları bərabərləşdir, sonra rəqibin gedişlərini təkrarla.
       Make the piles equal, then copy the rival's moves.
       Уравняй кучки, а потом повторяй ходы соперника.`;
-    return numeric(
+    const draft = numeric(
       tri`Daş topaları: ${piles}. İki oyunçu növbə ilə bir topadan istədiyi qədər daş götürür; son daşı götürən udur. Mütləq udmaq üçün ən böyük topadan neçə daş götürməlisən?
       Piles of stones: ${piles}. Two players take turns to take any number from one pile; the last stone wins. How many should you take from the largest to be sure of winning?
       Кучки камней: ${piles}. Двое по очереди берут сколько угодно из одной кучки; взявший последний выигрывает. Сколько взять из самой большой, чтобы точно выиграть?`,
@@ -160,6 +161,7 @@ export const levelThePiles = kind(
       ${idea} To do so, take ${big} − ${balanced} = ${take}.
       ${idea} Для этого возьми ${big} − ${balanced} = ${take}.`,
     );
+    return atMost(big, draft);
   },
   [2, 3, 4, 5],
 );
