@@ -1,4 +1,6 @@
 import {
+  FIND_SURFACE,
+  FIND_VOLUME,
   inCm,
   math,
   piIn,
@@ -18,12 +20,6 @@ const LATERAL = say(
   'Find its lateral surface area.',
   'Найди площадь его боковой поверхности.',
 );
-export const FIND_SURFACE = say(
-  'Tam səthinin sahəsini tap.',
-  'Find its total surface area.',
-  'Найди площадь полной поверхности.',
-);
-export const FIND_VOLUME = say('Həcmini tap.', 'Find its volume.', 'Найди объём.');
 
 const cylinder = (r: number, h: number) =>
   say(

@@ -3,3 +3,4 @@ export * from './choices';
 export * from './notation';
 export * from './phrases';
 export * from './template';
+export * from './trigTable';

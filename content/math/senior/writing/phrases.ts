@@ -49,3 +49,13 @@ export function givenFind(givens: readonly string[], wanted: string): Localized 
     `Найди ${wanted}, если ${all('и')}.`,
   );
 }
+
+export const FIND_SURFACE = say(
+  'Tam səthinin sahəsini tap.',
+  'Find its total surface area.',
+  'Найди площадь полной поверхности.',
+);
+export const FIND_VOLUME = say('Həcmini tap.', 'Find its volume.', 'Найди объём.');
+
+export const byPythagoras = (...steps: string[]): Localized =>
+  worked('Pifaqor teoreminə görə', "By Pythagoras' theorem", 'По теореме Пифагора', ...steps);
