@@ -28,6 +28,7 @@ const FRUITLESS_DRAWS = 80;
 /** Writes one topic's questions. `taken` holds the grade's questions so far, and grows. */
 export class TopicWriter {
   private readonly pickers = new Map<QuestionKind, WrongOptionPicker>();
+  private placesLeft: number[] = [];
 
   constructor(
     private readonly idPrefix: string,
@@ -81,6 +82,12 @@ export class TopicWriter {
     }
   }
 
+  /** Dealt like cards, so that even a small pack has its right answers evenly in all four places. */
+  private dealPlace(dice: Dice): number {
+    if (this.placesLeft.length === 0) this.placesLeft = dice.shuffle([0, 1, 2, 3]);
+    return this.placesLeft.pop() ?? 0;
+  }
+
   private finish(id: string, kind: QuestionKind, difficulty: Difficulty, draft: Draft) {
     const render = (wording: Wording): Localized => {
       const text = localize(wording);
@@ -99,8 +106,9 @@ export class TopicWriter {
       if (!wrong) return null;
 
       this.taken.add(key);
-      const options = new Dice(id).shuffle([right, ...wrong]);
-      const rightPlace = options.indexOf(right);
+      const dice = new Dice(id);
+      const rightPlace = this.dealPlace(dice);
+      const options = dice.shuffle(wrong).toSpliced(rightPlace, 0, right);
       const explanation = render(draft.explanation);
       return { id, kind: kind.id, difficulty, question, options, rightPlace, explanation };
     } catch (cause) {

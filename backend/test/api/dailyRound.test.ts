@@ -228,7 +228,7 @@ describe('finishing', () => {
   it('raises the difficulty for a pupil who does well, and lowers it for one who does not', async () => {
     const difficultiesAfterTwoDays = async (right) => {
       const child = await api.newChild();
-      for (const _day of [1, 2]) {
+      for (let day = 0; day < 2; day += 1) {
         await child.play(right);
         api.clock.advance(DAY);
       }
@@ -249,7 +249,7 @@ describe('the deadline', () => {
     api.clock.advance(1);
     expect((await save(child, round, [answers[20]])).body.code).toBe('attempt_finished');
 
-    for (const _try of [1, 2]) {
+    for (let tries = 0; tries < 2; tries += 1) {
       expect(await child.submit(round, 25, 24)).toMatchObject({
         status: 'expired',
         correct: 20,

@@ -44,7 +44,7 @@ it('shows percentages by subject, and 14 days with their rounds', async () => {
 
 it("gives each subject's level and its trend", async () => {
   const child = await api.newChild();
-  for (const _day of [1, 2, 3]) {
+  for (let day = 0; day < 3; day += 1) {
     await child.play(25);
     await child.play(0, 'logic');
     api.clock.advance(DAY);
