@@ -36,7 +36,7 @@ const change = (p: readonly number[], from: number, to: number) =>
   valueAt(p, to) - valueAt(p, from);
 
 const antiderivative = template('s-antiderivative', [1, 3], (dice, level) => {
-  const [a, n, b] = [dice.int(1, 6), dice.int(3, 6), dice.signed(2, 9)];
+  const [a, n, b] = [dice.int(1, 6), dice.int(4, 7), dice.signed(2, 9)];
   const ask = (body: string) =>
     say(
       `$f(x) = ${body}$ funksiyasının ibtidai funksiyası hansıdır?`,

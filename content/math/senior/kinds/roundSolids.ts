@@ -296,7 +296,7 @@ const pouring = template('s-pouring', [3, 4], (dice, level) => {
       ? [1, dice.int(2, 5), dice.int(2, 12)]
       : [dice.int(2, 5), dice.int(3, 8), dice.int(1, 3)];
   const [before, after] = [unit * wide * wide, unit * narrow * narrow];
-  if (wide <= narrow || before > 150) return null;
+  if (wide <= narrow || before > 80) return null;
   const [r, other] = level === 3 ? [5, 5 * wide] : [narrow, wide];
   return {
     question: say(

@@ -122,8 +122,8 @@ const mixture = template('s-mixture', [1, 4], (dice, level) => {
   const [a, b, weak, strong] = [
     50 * dice.int(2, 10),
     50 * dice.int(1, 10),
-    dice.int(2, 15),
-    5 * dice.int(4, 9),
+    dice.int(2, 9),
+    dice.pick([12, 15, 16, 18, 20, 24, 25]),
   ];
   const salt = (a * strong) / 100;
   const other = level === 3 ? weak : 0;
@@ -290,7 +290,7 @@ const roundTrip = template('s-round-trip', [4, 5], (dice, level) => {
   }
   const [boat, river, length] = [dice.int(8, 24), dice.int(1, 5), dice.int(12, 96)];
   const time = (2 * length * boat) / (boat * boat - river * river);
-  if (!Number.isInteger(time)) return null;
+  if (!Number.isInteger(time) || time > 14) return null;
   return {
     question: say(
       `Qayıq çayda ${length} km gedib geri qayıtdı və bütün yola ${time} saat sərf etdi. Axının sürəti ${river} km/saatdır. Qayığın durğun suda sürətini tap.`,

@@ -22,6 +22,7 @@ const decimalsOf = (value: number) => String(tidy(value)).split('.')[1]?.length 
 /** Neighbours are as round as the answer, so that roundness gives nothing away. */
 function stepNear(right: number): number {
   const size = Math.abs(right);
+  if (size > 2 && size % 1 === 0.5) return 0.5;
   const round = [1000, 100, 10, 5, 2].find((step) => size % step === 0 && size >= 6 * step);
   return round ?? 10 ** -decimalsOf(right);
 }
@@ -68,9 +69,10 @@ const fractionsWhere =
       fractions.filter((fraction) => fraction[1] !== 0 && isPossible(size(fraction)));
     const common = gcd(...right);
     const [top, bottom] = [right[0] / common, right[1] / common];
+    // A neighbour of a large denominator, as 71 beside 70, would be believed by nobody.
     const near = [1, -1, 2, -2, 3, -3].flatMap((step): Fraction[] => [
       [top + step, bottom],
-      [top, bottom + step],
+      [top, bottom > 9 ? bottom * (1 + Math.abs(step)) : bottom + step],
     ]);
     const wrong = balanced(size(right), plausible(slips), plausible(near), size);
     const show = (fraction: Fraction) => formula(write(...fraction));

@@ -45,7 +45,8 @@ export function ofPi(top: number, bottom = 1): string {
 /** A fraction as it comes out, then in lowest terms where that differs. */
 export function cancelled(top: number, bottom: number): string {
   const [raw, lowest] = [over(top, bottom), reduced(top, bottom)];
-  return raw === lowest ? raw : `${raw} = ${lowest}`;
+  const isLowestAlready = bottom > 1 && gcd(top, bottom) === 1;
+  return isLowestAlready ? lowest : `${raw} = ${lowest}`;
 }
 
 export const tuple = (...values: readonly (string | number)[]): string =>
