@@ -59,7 +59,10 @@ const stoneGame = template('s-pack-stone-game', [3, 3], (dice) => {
       `Число камней в куче равно ${n}. Двое по очереди берут от 1 до ${most} камней, выигрывает взявший последний. Сколько камней должен взять первый игрок первым ходом, чтобы наверняка выиграть?`,
     ),
     right: move,
-    wrong: dice.shuffle(span(1, most)),
+    wrong: dice.sample(
+      span(1, most).filter((other) => other !== move),
+      3,
+    ),
     explanation: worked(
       `Rəqibə ${most + 1} ədədinə bölünən sayda daş saxlamaq, sonra onun hər gedişini ${most + 1} daşa tamamlamaq lazımdır. Deməli, qalıq qədər götürülür`,
       `Leave a multiple of ${most + 1}, then top each move of the other player up to ${most + 1}. So take the remainder`,
@@ -126,8 +129,9 @@ const countingOut = template('s-pack-counting-out', [5, 5], (dice) => {
       `По кругу стоят числа 1, 2, …, ${n}. Идя по кругу, вычёркивают каждое второе из оставшихся: 2, 4, 6 и так далее. Какое число останется последним?`,
     ),
     right: last,
-    wrong: [last - 2, last + 2, last - 4, last + 4, last - 8, last + 8].filter(
-      (place) => place <= n,
+    wrong: dice.sample(
+      [last - 2, last + 2, last - 4, last + 4, last - 8, last + 8].filter((place) => place <= n),
+      3,
     ),
     explanation: worked(
       `Ədədlərin sayı ikinin qüvvəti olduqda sayın başlandığı ədəd qalır. ${extra} ədəd silindikdən sonra ${n - extra} ədəd qalır və say növbəti ədəddən başlanır`,

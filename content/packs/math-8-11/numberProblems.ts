@@ -18,7 +18,9 @@ const trailingZeros = template('s-pack-trailing-zeros', [2, 2], (dice) => {
       `How many zeros does $${n}!$ end in?`,
       `Сколькими нулями оканчивается число $${n}!$?`,
     ),
-    ...positive(fives + extra, [fives, Math.floor(n / 10), fives + 2 * extra]),
+    right: fives + extra,
+    // Each slip misses some of the fives.
+    wrong: [fives, Math.floor(n / 10), fives + 1],
     explanation: worked(
       'Hər sıfır bir cüt 2 və 5 vuruğundan yaranır, ikilər isə artıqlaması ilə var. Beşin hər misli bir, iyirmi beşin hər misli daha bir 5 verir',
       'Each zero needs a factor 2 and a factor 5, and twos are plentiful. Each multiple of 5 gives a five, and each multiple of 25 one more',
@@ -57,7 +59,9 @@ const telescope = template('s-pack-telescope', [2, 2], (dice) => {
       `Add up the fractions ${shown} for $k$ = 1, 2, …, ${last - 1}.`,
       `Найди сумму дробей ${shown} для $k$ = 1, 2, …, ${last - 1}.`,
     ),
-    ...positive(top - 1, [top, top + 1, 2 * top, top / 2]),
+    right: top - 1,
+    // The first root is forgotten or added, or nothing cancels.
+    wrong: [top, top + 1, 2 * top - 2],
     explanation: worked(
       'Qoşmaya vurduqda hər kəsr $\\sqrt{k + 1} - \\sqrt{k}$ olur. Cəmdə kənardakılardan başqa bütün köklər islah olunur',
       'Multiplying by the conjugate turns each fraction into $\\sqrt{k + 1} - \\sqrt{k}$. In the sum all roots cancel but the outer two',
