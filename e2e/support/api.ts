@@ -1,9 +1,8 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
 import type { OpenAttempt } from '../../contract/api/attempts';
-import type { RouteInput, RouteName, RouteReply } from '../../contract/api/routes';
-import type { SessionReply } from '../../contract/api/sessions';
 import type { Language, Subject } from '../../contract/curriculum';
+import { HttpApi, type SignedIn } from '../../scripts/httpApi';
 import { GRADE, rightAnswerTo } from './bank';
 
 export const MINUTE = 60_000;
@@ -16,9 +15,7 @@ export const START = Date.parse('2026-12-08T10:00:00+04:00');
 export const PARENT_PASSWORD = 'parent-password';
 export const PUPIL_PASSWORD = 'pupil-password';
 
-export interface Person {
-  session: SessionReply;
-}
+export type Person = SignedIn;
 export type Parent = Person & { email: string };
 export type Pupil = Person & { id: string; loginId: string; name: string; parent: Parent };
 
@@ -34,50 +31,11 @@ interface PupilOptions {
 export const newSchool = () => String(randomInt(1000, 1_000_000));
 
 /** Sets a test's scene through the stand-in's real routes. */
-export class Api {
+export class Api extends HttpApi {
   private clock = { server: START, local: performance.now() };
 
-  constructor(readonly url: string) {}
-
-  /** Throws on a refusal, with the status and the reply in its message. */
-  async call<Name extends RouteName>(
-    person: Person | null,
-    route: Name,
-    input?: RouteInput<Name>,
-  ): Promise<RouteReply<Name>> {
-    let response = await this.send(route, input, person);
-    if (response.status === 401 && person) {
-      const { refreshToken } = person.session;
-      person.session = await this.call(null, 'POST /auth/refresh', { body: { refreshToken } });
-      response = await this.send(route, input, person);
-    }
-    if (!response.ok) throw new Error(`${route}: ${response.status} ${await response.text()}`);
-    return response.json();
-  }
-
-  private send(route: string, input: object = {}, person: Person | null = null) {
-    const { params, query, body } = input as Record<string, Record<string, string> | undefined>;
-    const [method, pattern = ''] = route.split(' ');
-    const address = new URL(
-      pattern.replace(/:(\w+)/g, (_, name) => params![name]!),
-      this.url,
-    );
-    address.search = new URLSearchParams(query).toString();
-    return fetch(address, {
-      method,
-      body: body && JSON.stringify(body),
-      headers: {
-        ...(body && { 'content-type': 'application/json' }),
-        ...(person && { authorization: `Bearer ${person.session.accessToken}` }),
-      },
-    });
-  }
-
-  /** The server's clock runs on from the time given. */
-  async setClock(time: number) {
-    const body = { now: new Date(time).toISOString() };
-    const response = await this.send('PUT /stand-in/clock', { body });
-    if (!response.ok) throw new Error(`The clock was not set: ${await response.text()}`);
+  override async setClock(time: number) {
+    await super.setClock(time);
     this.clock = { server: time, local: performance.now() };
   }
 
