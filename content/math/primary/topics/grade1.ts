@@ -12,7 +12,7 @@ import { AROUND_10, TO_10, TO_100, TO_20, TO_50 } from '../numbers';
 import { topicsOf } from './topic';
 
 // Small numbers allow only so many different questions, so term 1 asks for fewer.
-const topic = topicsOf(1, (term) => (term === 1 ? 44 : 46));
+const topic = topicsOf(1, (term) => (term === 1 ? 80 : 46));
 
 export const GRADE_1_TOPICS = [
   topic(
