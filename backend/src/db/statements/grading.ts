@@ -3,21 +3,8 @@ import type { StreakRecord } from '../../rules/streak';
 import type { Database } from '../database';
 import { attempts, type AttemptRow, type MasteryRow } from '../schema';
 import { rowAsJson } from './columns';
+import { groupedStatement } from './grouped';
 import { masteryWhere, type MasteryJson } from './masteryJson';
-
-const READ_ATTEMPT = {
-  name: 'read_attempt',
-  text: `
-    select ${rowAsJson(attempts, 'a')} as attempt, c.revision, c.streak,
-      (select revision from bank_state) as "bankRevision",
-      ${masteryWhere(`a.status = 'in_progress' and m.child_id = a.child_id
-        and m.subject = a.subject and m.topic = any(a.topics)`)} as mastery,
-      array(select unnest(o.questions) from attempts o
-        where a.kind <> 'daily' and o.child_id = a.child_id and o.status = 'in_progress'
-          and o.deadline > $2) as "inOpenRounds"
-    from attempts a join children c on c.id = a.child_id
-    where a.id = $1`,
-};
 
 export interface AttemptState {
   attempt: AttemptRow;
@@ -30,9 +17,19 @@ export interface AttemptState {
 }
 
 /** An attempt with all that grading it needs, in one statement. */
-export async function readAttemptState(database: Database, attemptId: string, now: Date) {
-  return (await database.run<AttemptState>(READ_ATTEMPT, [attemptId, now.toISOString()]))[0];
-}
+export const readAttemptState = groupedStatement<{ attemptId: string; now: Date }, AttemptState>({
+  name: 'read_attempts',
+  fields: { attemptId: 'uuid', now: 'timestamptz' },
+  text: `
+    select turn, ${rowAsJson(attempts, 'a')} as attempt, c.revision, c.streak,
+      (select revision from bank_state) as "bankRevision",
+      ${masteryWhere(`a.status = 'in_progress' and m.child_id = a.child_id
+        and m.subject = a.subject and m.topic = any(a.topics)`)} as mastery,
+      to_json(array(select unnest(o.questions) from attempts o
+        where a.kind <> 'daily' and o.child_id = a.child_id and o.status = 'in_progress'
+          and o.deadline > now)) as "inOpenRounds"
+    from calls join attempts a on a.id = "attemptId" join children c on c.id = a.child_id`,
+});
 
 // Locks the child before the attempt, as every other writer does. Each later step hangs on
 // `closed`, so either all of it happens or none.

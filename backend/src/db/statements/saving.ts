@@ -1,40 +1,41 @@
 import type { AnswerSheet } from '../../rules/answerSheet';
 import type { Database } from '../database';
 import type { AttemptRow } from '../schema';
+import { groupedStatement } from './grouped';
 
-const SAVE_ONE = {
-  name: 'save_one',
-  text: `
-    update attempts
-    set chosen[array_position(questions, $3)] = $4, seqs[array_position(questions, $3)] = $5
-    where id = $1 and child_id = $2 and status = 'in_progress' and deadline > $6
-      and seqs[array_position(questions, $3)] < $5
-    returning true`,
-};
-
-/** The common save, as one UPDATE. False unless it is a newer answer in a round with time left. */
-export async function saveNewerAnswer(
-  database: Database,
-  {
-    attemptId,
-    childId,
-    question,
-    chosen,
-    seq,
-    now,
-  }: {
-    attemptId: string;
-    childId: string;
-    question: number;
-    chosen: number;
-    seq: number;
-    now: string;
-  },
-): Promise<boolean> {
-  return (
-    (await database.run(SAVE_ONE, [attemptId, childId, question, chosen, seq, now])).length > 0
-  );
+interface NewAnswer {
+  attemptId: string;
+  childId: string;
+  question: number;
+  chosen: number;
+  seq: number;
+  now: Date;
 }
+
+/**
+ * The common save: a newer answer in a round with time left. Any other gets no row, and so does
+ * one whose attempt is being written, so that a group never waits for a lock.
+ */
+export const saveNewerAnswer = groupedStatement<NewAnswer, object>({
+  name: 'save_newer_answers',
+  fields: {
+    attemptId: 'uuid',
+    childId: 'uuid',
+    question: 'int',
+    chosen: 'smallint',
+    seq: 'bigint',
+    now: 'timestamptz',
+  },
+  text: `
+    update attempts set chosen[place] = calls.chosen, seqs[place] = seq
+    from calls, lateral (
+      select array_position(questions, question) as place from attempts
+      where id = "attemptId" for no key update skip locked
+    ) as free
+    where id = "attemptId" and child_id = "childId" and status = 'in_progress' and deadline > now
+      and seqs[place] < seq
+    returning turn`,
+});
 
 const REPLACE_SHEET = {
   name: 'replace_sheet',

@@ -60,15 +60,15 @@ async function savedInOneStatement(
   const [answer] = answers;
   const question = answer && context.bank.numberOf(answer.questionId);
   if (answers.length > 1 || !answer || question === undefined) return false;
-  const [chosen, now] = [answer.chosenIndex ?? BLANK, context.now().toISOString()];
-  return saveNewerAnswer(context.database, {
+  const saved = await saveNewerAnswer(context.database, {
     attemptId,
     childId,
     question,
-    chosen,
+    chosen: answer.chosenIndex ?? BLANK,
     seq: answer.seq,
-    now,
+    now: context.now(),
   });
+  return saved !== undefined;
 }
 
 export async function saveAnswers(

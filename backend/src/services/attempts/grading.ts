@@ -61,7 +61,7 @@ export async function settledAttempt(
 ): Promise<AttemptState | undefined> {
   for (;;) {
     const now = context.now();
-    const state = await readAttemptState(context.database, attemptId, now);
+    const state = await readAttemptState(context.database, { attemptId, now });
     if (!state) return undefined;
     await context.bank.reach(state.bankRevision);
     if (!isOverdue(state.attempt, now)) return state;

@@ -106,7 +106,7 @@ export async function startAttempt(
     const planned = await plan({ ...state, now, today, history, inOpenRounds });
     if (planned.questions.length === 0) throw new Refusal('no_questions');
     const attempt = newAttempt(context, { childId, kind, subject, source }, planned, now);
-    if (await insertAttempt(context.database, attempt, state.revision)) {
+    if (await insertAttempt(context.database, { ...attempt, revision: state.revision })) {
       return openAttemptView(context, { attempt, inOpenRounds }, language);
     }
   }
