@@ -2,7 +2,6 @@ module.exports = {
   preset: 'jest-expo',
   roots: ['<rootDir>/src'],
   testTimeout: 60_000,
-  resolver: 'react-native-worklets/jest/resolver.js',
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^lucide-react-native/icons/(.*)$':

@@ -1,9 +1,0 @@
-import { View } from 'react-native';
-
-import type { MeterFillProps } from './MeterFill';
-
-/** A CSS transition, which spares the web bundle Reanimated. */
-export function MeterFill({ percent, style }: MeterFillProps) {
-  const width = { width: `${percent}%`, transition: 'width 200ms ease-out' } as const;
-  return <View style={[style, width]} />;
-}
