@@ -28,6 +28,7 @@ export async function buildServer(
     logger,
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: 30_000,
+    return503OnClosing: false,
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     frameworkErrors: replyWithError,
   });
@@ -38,6 +39,8 @@ export async function buildServer(
   await app.register(compress, {
     encodings: ['gzip'],
     zlibOptions: { level: constants.Z_BEST_SPEED },
+    // A round or a result costs less to compress in one go than to set up a stream for.
+    syncThreshold: 64 * 1024,
     globalDecompression: false,
   });
   await describeRoutes(app);
