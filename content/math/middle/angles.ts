@@ -95,7 +95,12 @@ export const adjacentAngles = kind('adjacent-angles', [1, 5], (dice, level) => {
         `Один из смежных углов на ${gap}° больше другого. Найди ${which.ru} угол.`,
       ),
       ...degrees(right, [180 - right, 180 - gap, 90 + gap, gap / 2]),
-      explanation: worked(...rule, math`(180° ${sign} ${gap}°) \div 2 = ${right}°`),
+      explanation: worked(
+        `${rule[0]}. ${level === 3 ? 'Cəmdən fərqi çıxsaq, kiçik' : 'Cəmə fərqi əlavə etsək, böyük'} bucağın iki misli alınar`,
+        `${rule[1]}. ${level === 3 ? 'Taking away' : 'Adding'} the difference gives twice the ${which.en} angle`,
+        `${rule[2]}. Если ${level === 3 ? 'вычесть' : 'прибавить'} разность, получится удвоенный ${which.ru} угол`,
+        math`(180° ${sign} ${gap}°) \div 2 = ${right}°`,
+      ),
     };
   }
   const fourth = dice.pick([small, large]);

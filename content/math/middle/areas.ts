@@ -64,7 +64,7 @@ export const circleArea = kind('circle-area', [2, 5], (dice, level) => {
       explanation: worked(...rule, `$r = ${outer}$`, math`3 \times ${outer}^2 = ${area}`),
     };
   }
-  if (inner >= outer) return null;
+  if (inner >= outer || outer - inner > 6) return null;
   const width = outer - inner;
   const right = area - 3 * inner * inner;
   const told =

@@ -99,7 +99,7 @@ export const cuboid = kind('cuboid', [1, 5], (dice, level) => {
       question: say(
         `Kuboidin həcmi ${volume} sm³, uzunluğu ${a} sm, eni ${b} santimetrdir. ${asked.az} tap.`,
         `A cuboid has volume ${volume} cm³, length ${a} cm and width ${b} cm. Find its ${asked.en}.`,
-        `Объём прямоугольного параллелепипеда ${volume} см³, длина ${a} см, ширина ${b} см. Найди его ${asked.ru}.`,
+        `Объём прямоугольного параллелепипеда ${volume} см³, длина ${a} см, ширина ${b} см. Найди ${asked.ru} параллелепипеда.`,
       ),
       ...(level === 3
         ? amount(c, [b * c, a * c], UNITS.cm)
@@ -129,7 +129,7 @@ export const cuboid = kind('cuboid', [1, 5], (dice, level) => {
     explanation:
       level === 4
         ? worked(
-            'Altı üz üç cüt bərabər düzbucaqlıdır',
+            'Qarşı üzlər bərabər düzbucaqlılardır, belə üç cüt var',
             'The six faces are three pairs of equal rectangles',
             'Шесть граней — это три пары равных прямоугольников',
             surface,

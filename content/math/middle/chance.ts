@@ -36,7 +36,7 @@ export const marbles = kind('marbles', [1, 5], (dice, level) => {
       explanation: worked(
         'Birinci qırmızıdan sonra həm qırmızıların, həm də bütün kürəciklərin sayı bir vahid azalır',
         'After the first red, there is one red fewer and one marble fewer',
-        'После первого красного и красных, и всех шариков становится на один меньше',
+        'Когда один красный шарик вынут, на единицу уменьшается и число красных, и число всех шариков',
         math`${over(red, all)} \times ${over(red - 1, all - 1)} = ${tidied(top, bottom)}`,
       ),
     };
@@ -54,9 +54,9 @@ export const marbles = kind('marbles', [1, 5], (dice, level) => {
         : say('qırmızı olması', 'red', 'красный');
   const first = gone
     ? say(
-        ` Mavilərdən ${gone} dənəsi götürüldü.`,
+        ` Torbadan ${gone} mavi kürəcik götürüldü.`,
         ` ${gone} of the blue ones are removed.`,
-        ` Из синих убрали ${gone}.`,
+        ` Из мешка убрали ${gone} ${ruForm(gone, 'синий шарик', 'синих шарика', 'синих шариков')}.`,
       )
     : say('', '', '');
   return {
@@ -74,14 +74,19 @@ export const marbles = kind('marbles', [1, 5], (dice, level) => {
         [1, good],
       ],
     ),
-    explanation: worked(...FAVOURABLE, math`${tidied(good, left)}`),
+    explanation: worked(
+      `Cəmi ${left} kürəcik var, onlardan ${good} kürəcik uyğundur. ${FAVOURABLE[0]}`,
+      `Of the ${left} marbles, ${good} fit. ${FAVOURABLE[1]}`,
+      `Всего шариков ${left}, из них подходящих — ${good}. ${FAVOURABLE[2]}`,
+      math`${tidied(good, left)}`,
+    ),
   };
 });
 
 export const numberCards = kind('number-cards', [2, 4], (dice, level) => {
   const [all, [a, b]] = [dice.int(12, 15 * level), differentRolls(dice, 3, 7)];
   const good = span(1, all).filter((n) => n % a === 0 || (level === 4 && n % b === 0));
-  if (good.length > 12 || (level === 4 && a * b > all)) return null;
+  if (good.length > 12 || (level === 4 && (a * b > all || a % b === 0 || b % a === 0))) return null;
   const by =
     level === 4
       ? say(`${a} və ya ${b}`, `${a} or ${b}`, `${a} или ${b}`)
@@ -143,9 +148,9 @@ export const twoDice = kind('two-dice', [4, 5], (dice, level) => {
       ],
     ),
     explanation: worked(
-      `Eyni imkanlı 36 cüt var, onlardan ${good} dənəsi uyğundur`,
+      `Eyni imkanlı 36 cüt var, onlardan ${good} cüt uyğundur`,
       `Of the 36 equally likely pairs, ${good} fit`,
-      `Из 36 равновозможных пар подходят ${good}`,
+      `Из 36 равновозможных пар ${ruForm(good, 'подходит', 'подходят', 'подходят')} ${good}`,
       math`${level === 5 ? `${over(ways.join(' + '), 36)} = ` : ''}${tidied(good, 36)}`,
     ),
   };
@@ -221,7 +226,7 @@ export const twoClubs = kind('two-clubs', [3, 5], (dice, level) => {
     question: say(
       `Sinifdəki ${all} şagirddən ${a} nəfəri şahmata, ${b} nəfəri musiqiyə gedir. ${rest.az} ${ask.az}`,
       `Of ${all} pupils in a class, ${a} go to chess and ${b} go to music. ${rest.en} ${ask.en}`,
-      `В классе ${all} ${ruForm(all, 'ученик', 'ученика', 'учеников')}. На шахматы ходят ${a}, на музыку — ${b}. ${rest.ru} ${ask.ru}`,
+      `В классе ${all} ${ruForm(all, 'ученик', 'ученика', 'учеников')}. На шахматы ${ruForm(a, 'ходит', 'ходят', 'ходят')} ${a}, на музыку — ${b}. ${rest.ru} ${ask.ru}`,
     ),
     ...amount(level === 5 ? chess : both, [
       level === 5 ? both : chess,

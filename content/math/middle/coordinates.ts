@@ -323,7 +323,7 @@ export const taxiFare = kind('taxi-fare', [1, 5], (dice, level) => {
     question: say(
       `Taksidə minmə haqqı və hər kilometrin qiyməti sabitdir. ${far} km yol ${paid.az}, ${longer} km yol ${more.az}dır. ${asked} km yol neçəyədir?`,
       `A taxi has a fixed starting charge and a fixed price a kilometre. ${far} km costs ${paid.en}, and ${longer} km costs ${more.en}. What does ${asked} km cost?`,
-      `В такси платят за посадку и поровну за каждый километр. Поездка на ${far} км стоит ${paid.ru}, на ${longer} км — ${more.ru}. Сколько стоит поездка на ${asked} км?`,
+      `В такси плата за посадку и цена каждого километра постоянны. Поездка на ${far} км стоит ${paid.ru}, на ${longer} км — ${more.ru}. Сколько стоит поездка на ${asked} км?`,
     ),
     ...amount(
       fare(asked),

@@ -1,4 +1,15 @@
-import { CHARACTERS, counted, gcd, MANAT, over, polynomial, ruForm, say, terms } from '../../kit';
+import {
+  bracketed,
+  CHARACTERS,
+  counted,
+  gcd,
+  MANAT,
+  over,
+  polynomial,
+  ruForm,
+  say,
+  terms,
+} from '../../kit';
 import { amount, formulas, signedAmount } from './answers';
 import {
   differentRolls,
@@ -135,13 +146,13 @@ export const ages = kind('ages', [4, 5], (dice, level) => {
   }
   return {
     question: say(
-      `Ata və oğulun yaşlarının cəmi ${father + child} ildir. ${years} ildən sonra ata oğlundan ${times} dəfə böyük olacaq. İndi oğulun neçə yaşı var?`,
+      `Ata və oğlun yaşlarının cəmi ${father + child} ildir. ${years} ildən sonra ata oğlundan ${times} dəfə böyük olacaq. İndi oğlun neçə yaşı var?`,
       `The ages of a father and his son add up to ${father + child}. In ${years} years the father will be ${times} times as old as the son. How old is the son now?`,
       `Отцу и сыну вместе ${ruYears(father + child)}. Через ${ruYears(years)} отец будет в ${times} раза старше сына. Сколько лет сыну сейчас?`,
     ),
     ...amount(child, [child + years, (father + child) / (times + 1), child - years]),
     explanation: worked(
-      `Oğulun $x$ yaşı varsa, atanın $${father + child} - x$ yaşı var`,
+      `Oğlun $x$ yaşı varsa, atanın $${father + child} - x$ yaşı var`,
       `If the son is $x$, the father is $${father + child} - x$`,
       `Если сыну $x$ лет, то отцу $${father + child} - x$`,
       math`${father + child} - x + ${years} = ${times}(x + ${years})`,
@@ -290,6 +301,26 @@ export const linearInequality = kind('linear-inequality', [1, 4], (dice, level) 
   const slope = level <= 2 ? size : -size;
   const shift = level === 1 ? 0 : b;
   const source = `${line(slope + c, shift)} ${sign} ${line(c, slope * edge + shift)}`;
+  const collect =
+    level === 1
+      ? say('', '', '')
+      : say(
+          'Məchullu hədləri sola, ədədləri sağa keçir. ',
+          'Collect the unknown on the left and the numbers on the right. ',
+          'Перенеси неизвестное влево, а числа вправо. ',
+        );
+  const dividing =
+    slope > 0
+      ? say(
+          'Müsbət ədədə böldükdə bərabərsizlik işarəsi dəyişmir',
+          'Dividing by a positive number keeps the inequality sign',
+          'При делении на положительное число знак неравенства сохраняется',
+        )
+      : say(
+          'Mənfi ədədə böldükdə bərabərsizlik işarəsi əksinə dəyişir',
+          'Dividing by a negative number reverses the inequality sign',
+          'При делении на отрицательное число знак неравенства меняется',
+        );
   const [right, wrong] = slope > 0 ? [sign, FLIPPED[sign]] : [FLIPPED[sign], sign];
   return {
     question: say(
@@ -303,15 +334,9 @@ export const linearInequality = kind('linear-inequality', [1, 4], (dice, level) 
       `x ${wrong} ${-edge}`,
     ]),
     explanation: worked(
-      slope > 0
-        ? 'Müsbət ədədə böldükdə bərabərsizlik işarəsi dəyişmir'
-        : 'Mənfi ədədə böldükdə bərabərsizlik işarəsi əksinə dəyişir',
-      slope > 0
-        ? 'Dividing by a positive number keeps the inequality sign'
-        : 'Dividing by a negative number reverses the inequality sign',
-      slope > 0
-        ? 'При делении на положительное число знак неравенства сохраняется'
-        : 'При делении на отрицательное число знак неравенства меняется',
+      collect.az + dividing.az,
+      collect.en + dividing.en,
+      collect.ru + dividing.ru,
       math`${slope}x ${sign} ${slope * edge}`,
       `$x ${right} ${edge}$`,
     ),
@@ -346,7 +371,7 @@ export const integerSolutions = kind('integer-solutions', [3, 5], (dice, level) 
       `Həll $${range}$ olur. Ən kiçik tam həll ${first}, ən böyük ${last}`,
       `It gives $${range}$, so the integers run from ${first} to ${last}`,
       `Получаем $${range}$, то есть целые числа от ${first} до ${last}`,
-      math`${last} - (${first}) + 1 = ${right}`,
+      math`${last} - ${bracketed(first)} + 1 = ${right}`,
     ),
   };
 });

@@ -44,9 +44,9 @@ export const weekday = kind('weekday', [3, 5], (dice, level) => {
     right: then,
     wrong: dice.shuffle(WEEKDAYS),
     explanation: say(
-      `Tam həftələr günü dəyişmir və ${weeks}. ${left} gün ${isPast ? 'geri' : 'irəli'} saysaq, ${then.az} alınır.`,
+      `Tam həftələr həftənin gününü dəyişmir: ${weeks}. ${left} gün ${isPast ? 'geri' : 'irəli'} saysaq, ${then.az} alınır.`,
       `Whole weeks change nothing, and ${weeks}. Counting ${isPast ? 'back' : 'on'} ${left} gives ${then.en}.`,
-      `Полные недели ничего не меняют, а ${weeks}. Отсчитай ${left} ${isPast ? 'назад' : 'вперёд'}, и получится ${then.ru}.`,
+      `Полные недели ничего не меняют, а ${weeks}. Отсчитай ${counted(left, DAY).ru} ${isPast ? 'назад' : 'вперёд'}, и получится ${then.ru}.`,
     ),
   };
 });
@@ -94,7 +94,7 @@ export const savings = kind('savings', [1, 4], (dice, level) => {
     explanation: worked(
       `Daha ${price - saved} manat lazımdır. ${weeks - 1} həftə azdır, ${weeks} həftə isə kifayətdir`,
       `Another ${price - saved} manats are needed. ${weeks - 1} weeks are too few, and ${weeks} are enough`,
-      `Нужно ещё ${counted(price - saved, MANAT).ru}. ${weeks - 1} недель мало, а ${weeks} хватит`,
+      `Нужно ещё ${counted(price - saved, MANAT).ru}. За ${weeks - 1} ${ruForm(weeks - 1, 'неделю', 'недели', 'недель')} столько не накопится, а за ${weeks} — накопится`,
       math`${weekly} \times ${weeks - 1} < ${price - saved} \le ${weekly} \times ${weeks}`,
     ),
   };
@@ -235,13 +235,13 @@ export const hike = kind('hike', [2, 5], (dice, level) => {
     explanation: worked(
       asksTotal
         ? 'Əvvəlcə günortadan sonrakı yolu tap, sonra iki yolu topla'
-        : 'Səhərki yolu verilən fərq qədər dəyiş',
+        : `Günortadan sonrakı yol ${sign > 0 ? 'uzundur, ona görə topla' : 'qısadır, ona görə çıx'}`,
       asksTotal
         ? 'Find the afternoon distance first, then add the two'
-        : 'Change the morning distance by the difference',
+        : `The afternoon walk was ${sign > 0 ? 'longer, so add' : 'shorter, so subtract'}`,
       asksTotal
         ? 'Сначала найди путь после полудня, затем сложи оба'
-        : 'Измени утренний путь на указанную разность',
+        : `После полудня путь ${sign > 0 ? 'длиннее, поэтому складываем' : 'короче, поэтому вычитаем'}`,
       math`${first} ${sign > 0 ? '+' : '-'} ${gap} = ${mixed(second, under)}`,
       ...(asksTotal ? [math`${first} + ${mixed(second, under)} = ${mixed(top, under)}`] : []),
     ),

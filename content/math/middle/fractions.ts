@@ -143,6 +143,8 @@ export const fractionOfBook = kind('fraction-of-book', [1, 5], (dice, level) => 
   const unit = level === 5 ? d * dice.int(3, 12) : dice.int(6, 10 + 8 * level);
   const [pages, read, left] = [b * unit, a * unit, (b - a) * unit];
   const [piece, did] = [formula(over(a, b)), ruDid(who, 'прочитал')];
+  const wholeFrom = (known: number, parts: number, of: number) =>
+    math`${known}${parts > 1 ? part` \div ${parts}` : ''} \times ${of} = ${(known / parts) * of}`;
   const ruPages = (n: number) => `${n} ${ruForm(n, 'страница', 'страницы', 'страниц')}`;
   if (level <= 2) {
     const [right, parts] = level === 1 ? [read, a] : [left, b - a];
@@ -162,6 +164,14 @@ export const fractionOfBook = kind('fraction-of-book', [1, 5], (dice, level) => 
     };
   }
   const unread = (left / d) * (d - c);
+  const lastStep =
+    level === 5
+      ? say(
+          `Oxunmamış səhifələr qalanın $${over(d - c, d)}$ hissəsidir. `,
+          `The unread pages are $${over(d - c, d)}$ of the rest. `,
+          `Непрочитанные страницы составляют $${over(d - c, d)}$ остатка. `,
+        )
+      : say('', '', '');
   const [told, known, parts] = nth(
     [
       [
@@ -208,11 +218,11 @@ export const fractionOfBook = kind('fraction-of-book', [1, 5], (dice, level) => 
       pages + unit,
     ]),
     explanation: worked(
-      `Kitabın $${over(parts, b)}$ hissəsi ${known} səhifədir`,
-      `$${over(parts, b)}$ of the book is ${known} pages`,
-      `$${over(parts, b)}$ книги — это ${ruPages(known)}`,
-      ...(level === 5 ? [math`${unread} \div ${d - c} \times ${d} = ${left}`] : []),
-      math`${known} \div ${parts} \times ${b} = ${pages}`,
+      `${lastStep.az}Kitabın $${over(parts, b)}$ hissəsi ${known} səhifədir`,
+      `${lastStep.en}$${over(parts, b)}$ of the book is ${known} pages`,
+      `${lastStep.ru}$${over(parts, b)}$ книги — это ${ruPages(known)}`,
+      ...(level === 5 ? [wholeFrom(unread, d - c, d)] : []),
+      wholeFrom(known, parts, b),
     ),
   };
 });
@@ -236,6 +246,18 @@ export const addFractions = kind('add-fractions', [1, 5], (dice, level) => {
     level === 5
       ? `${first - 1}${over(left + common, common)}`
       : `${first || ''}${over(left, common)}`;
+  const method =
+    level === 1
+      ? say(
+          'Məxrəclər eyni olduqda əməli surətlər üzərində aparırıq',
+          'The denominators are the same, so work with the numerators',
+          'Когда знаменатели одинаковы, действие выполняют с числителями',
+        )
+      : say(
+          `Kəsrləri ${common} ortaq məxrəcinə gətir${level === 5 ? ' və azalanın bir tamını kəsrə çevir' : ''}`,
+          `Use the common denominator ${common}${level === 5 ? ', and borrow one from the whole part' : ''}`,
+          `Приведи дроби к общему знаменателю ${common}${level === 5 ? ' и займи единицу у целой части' : ''}`,
+        );
   return {
     question: calculate(`${first || ''}${over(a, b)} ${op} ${second || ''}${over(c, d)}`),
     ...fraction(
@@ -247,9 +269,9 @@ export const addFractions = kind('add-fractions', [1, 5], (dice, level) => {
       ],
     ),
     explanation: worked(
-      'Məxrəclər eyni olduqda əməli surətlər üzərində aparırıq',
-      'Once the denominators are the same, work with the numerators',
-      'Когда знаменатели одинаковы, действие выполняют с числителями',
+      method.az,
+      method.en,
+      method.ru,
       math`${start} ${op} ${second || ''}${over(right, common)} = ${level >= 4 ? mixed(top, common) : tidied(top, common)}`,
     ),
   };
@@ -361,6 +383,8 @@ export const multiplyFractions = kind('multiply-fractions', [1, 5], (dice, level
 
 export const juiceGlasses = kind('juice-glasses', [2, 4], (dice, level) => {
   const [[a, b], count] = [properFraction(dice, 3, 10), dice.int(5, 36)];
+  // No bottle holds sevenths or ninths of a litre.
+  if (b === 7 || b === 9) return null;
   if ((count % b === 0) !== level < 4 || (level === 2) !== (a === 1)) return null;
   const litres = mixed(a * count, b);
   return {
@@ -405,7 +429,7 @@ export const twoPipes = kind('two-pipes', [4, 5], (dice, level) => {
     question: say(
       `İki boru birlikdə çəni ${both} dəqiqəyə, birinci boru isə təklikdə ${slow} dəqiqəyə doldurur. İkinci boru çəni təklikdə nə qədər vaxta doldurar?`,
       `Two pipes together fill a tank in ${both} minutes. The first alone takes ${slow} minutes. How long does the second take alone?`,
-      `Две трубы вместе наполняют бак за ${both} мин, а одна первая — за ${slow} мин. За какое время наполнит его одна вторая?`,
+      `Две трубы вместе наполняют бак за ${both} мин, а первая труба отдельно — за ${slow} мин. За какое время наполнит его вторая труба отдельно?`,
     ),
     ...amount(fast, [slow - both, 2 * both, slow + both], UNITS.minute),
     explanation: worked(

@@ -78,15 +78,22 @@ export const multiplyIntegers = kind('multiply-integers', [1, 5], (dice, level) 
     ],
     level - 1,
   );
+  const rule =
+    level === 5
+      ? say(
+          'Mötərizədəki minus da kvadrata yüksəldilir, mötərizədə olmayan minus isə qalır',
+          'A minus inside brackets is squared too, but a minus outside them stays',
+          'Минус в скобках тоже возводится в квадрат, а минус без скобок остаётся',
+        )
+      : say(
+          'Vurma və bölmədə eyni işarələr müsbət, müxtəlif işarələr mənfi nəticə verir',
+          'In multiplying and dividing, like signs give plus and unlike signs give minus',
+          'При умножении и делении одинаковые знаки дают плюс, а разные — минус',
+        );
   return {
     question: calculate(source),
     ...signedAmount(right, [-right, ...mistakes]),
-    explanation: worked(
-      'Vurma və bölmədə eyni işarələr müsbət, müxtəlif işarələr mənfi nəticə verir',
-      'In multiplying and dividing, like signs give plus and unlike signs give minus',
-      'При умножении и делении одинаковые знаки дают плюс, а разные — минус',
-      math`${step || source} = ${right}`,
-    ),
+    explanation: worked(rule.az, rule.en, rule.ru, math`${step || source} = ${right}`),
   };
 });
 

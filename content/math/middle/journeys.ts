@@ -214,7 +214,7 @@ export const riverBoat = kind('river-boat', [2, 5], (dice, level) => {
     explanation: worked(
       'Axın istiqamətində axının sürəti əlavə olunur, axına qarşı isə çıxılır',
       'The current adds to the speed downstream and takes from it upstream',
-      'По течению его скорость прибавляется, против течения вычитается',
+      'Скорость течения прибавляют на пути по течению и вычитают на пути против него',
       math`${legs.filter(Boolean).join(' + ')} = ${far}`,
     ),
   };

@@ -270,7 +270,7 @@ export const remainder = kind('remainder', [1, 5], (dice, level) => {
       question: say(
         `${math`${n} \div ${divisor}`} bölməsində qalıq neçədir?`,
         `What is the remainder of ${math`${n} \div ${divisor}`}?`,
-        `Чему равен остаток от деления ${math`${n} \div ${divisor}`}?`,
+        `Чему равен остаток при делении ${math`${n} \div ${divisor}`}?`,
       ),
       ...amount(left, [divisor - left, quotient]),
       explanation: worked(

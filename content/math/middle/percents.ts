@@ -106,12 +106,12 @@ export const whatPercent = kind('what-percent', [1, 5], (dice, level) => {
   const told =
     level <= 3
       ? say(
-          `${shots} atışdan ${hits} atışı hədəfə vurdu`,
+          `${shots} atışda ${hits} dəfə hədəfi vurdu`,
           `hit the target with ${hits} of ${shots} shots`,
           `попал в цель ${hits} ${ruForm(hits, 'раз', 'раза', 'раз')} из ${shots}`,
         )
       : say(
-          `${hits} dəfə hədəfi vurdu, ${misses} dəfə isə yayındı`,
+          `${hits} dəfə hədəfi vurdu, ${misses} dəfə isə vura bilmədi`,
           `hit the target ${hits} times and missed ${misses} times`,
           `попал в цель ${hits} ${ruForm(hits, 'раз', 'раза', 'раз')} и промахнулся ${misses} ${ruForm(misses, 'раз', 'раза', 'раз')}`,
         );

@@ -176,10 +176,10 @@ export const midline = kind('midline', [1, 5], (dice, level) => {
         level === 1
           ? worked(...rule, math`(${short} + ${long}) \div 2 = ${middle}`)
           : worked(
-              'Bu parça iki üçbucağın orta xətlərinin fərqidir',
-              'It is the difference of the midlines of two triangles',
-              'Этот отрезок равен разности средних линий двух треугольников',
-              math`${long / 2} - ${short / 2} = ${half}`,
+              'Yan tərəfin ortasını diaqonalların ortaları ilə birləşdirən parçalar üçbucaqların orta xətləridir və oturacaqların yarısına bərabərdir. Onların fərqini tap',
+              "The segments from a leg's midpoint to the diagonals' midpoints are midlines of triangles, so each is half of a base. Take their difference",
+              'Отрезки от середины боковой стороны до середин диагоналей — средние линии треугольников, они равны половинам оснований. Найди их разность',
+              math`${long} \div 2 - ${short} \div 2 = ${half}`,
             ),
     };
   }
@@ -261,7 +261,11 @@ export const similarSides = kind('similar-sides', [1, 4], (dice, level) => {
 });
 
 export const shadow = kind('shadow', [2, 5], (dice, level) => {
-  const [height, length, times] = [dice.int(15, 19) / 10, dice.int(2, 6), dice.int(2, 8)];
+  const [height, length, times] = [
+    dice.int(15, 19) / 10,
+    dice.int(2, 6),
+    dice.int(2, level === 5 ? 5 : 8),
+  ];
   const tall = height * times;
   if (level === 5) {
     return {

@@ -1,4 +1,4 @@
-import { over, reduced, say, terms, tidy } from '../../kit';
+import { azOrdinal, over, reduced, ruForm, say, terms, tidy } from '../../kit';
 import { among, formulas, signedAmount, signedFraction } from './answers';
 import { calculate, differentRolls, kind, math, nth, part, simplify, worked } from './drafting';
 
@@ -47,6 +47,7 @@ export const powerValue = kind('power-value', [1, 3], (dice, level) => {
       'Mənfi ədədin cüt qüvvəti müsbət, tək qüvvəti mənfidir. Mötərizədə olmayan minus qüvvətə yüksəldilmir',
       'An even power of a negative number is positive, and an odd one negative. A minus outside brackets is not raised',
       'Чётная степень отрицательного числа положительна, нечётная отрицательна. Минус вне скобок в степень не возводится',
+      ...(level === 3 ? [math`${b}^0 = 1`] : []),
       math`${step} = ${right}`,
     ),
   };
@@ -171,7 +172,8 @@ export const lastDigit = kind('last-digit', [4, 5], (dice, level) => {
     dice.int(13, 30 * level - 70),
   ];
   const cycle = [1, 2, 3, 4].map((n) => digit ** n % 10);
-  const [right, power] = [nth(cycle, (exponent - 1) % 4), `$${base}^{${exponent}}$`];
+  const place = exponent % 4 || 4;
+  const [right, power] = [nth(cycle, place - 1), `$${base}^{${exponent}}$`];
   return {
     question: say(
       `${power} ədədi hansı rəqəmlə qurtarır?`,
@@ -180,9 +182,9 @@ export const lastDigit = kind('last-digit', [4, 5], (dice, level) => {
     ),
     ...among(right, cycle),
     explanation: say(
-      `Qüvvətlərin son rəqəmləri dörd-dörd təkrarlanır: ${cycle.join(', ')}. Üstü dördə böldükdə qalıq ${exponent % 4} olur, deməli, son rəqəm: ${right}.`,
-      `The last digits of the powers repeat in fours: ${cycle.join(', ')}. Dividing ${exponent} by 4 leaves ${exponent % 4}, so the last digit is ${right}.`,
-      `Последние цифры степеней повторяются по четыре: ${cycle.join(', ')}. Остаток от деления ${exponent} на 4 равен ${exponent % 4}, поэтому последняя цифра — ${right}.`,
+      `Qüvvətlərin son rəqəmləri dörd-dörd təkrarlanır: ${cycle.join(', ')}. Üstü dördə böldükdə qalıq ${exponent % 4} olur, deməli, dövrün ${azOrdinal(place)} rəqəmini götürürük: ${right}.`,
+      `The last digits of the powers repeat in fours: ${cycle.join(', ')}. Dividing ${exponent} by 4 leaves ${exponent % 4}, so take digit number ${place} of the cycle: ${right}.`,
+      `Последние цифры степеней повторяются по четыре: ${cycle.join(', ')}. Остаток от деления ${exponent} на 4 равен ${exponent % 4}, поэтому берём ${place}-ю цифру цикла: ${right}.`,
     ),
   };
 });
@@ -246,7 +248,7 @@ export const standardForm = kind('standard-form', [1, 5], (dice, level) => {
       explanation: worked(
         `Vergül ${zeros + 1} mərtəbə ${level === 1 ? 'sola' : 'sağa'} keçir`,
         `The point moves ${zeros + 1} places to the ${level === 1 ? 'left' : 'right'}`,
-        `Запятая сдвигается ${level === 1 ? 'влево' : 'вправо'}, число разрядов равно ${zeros + 1}`,
+        `Запятая сдвигается ${level === 1 ? 'влево' : 'вправо'} на ${zeros + 1} ${ruForm(zeros + 1, 'разряд', 'разряда', 'разрядов')}`,
         math`${source} = ${standard(digits / 10, exponent)}`,
       ),
     };

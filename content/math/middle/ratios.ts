@@ -179,7 +179,7 @@ export const mapScale = kind('map-scale', [2, 5], (dice, level) => {
   const onMap = level === 2 ? dice.int(2, 12) : dice.int(5, 29) / 2;
   const [real, scale] = [onMap * kmPerCm, `$1 : ${kmPerCm * 100000}$`];
   const rule = [
-    `Xəritədə 1 sm yerdə ${kmPerCm} km deməkdir`,
+    `Xəritədəki 1 sm həqiqətdə ${kmPerCm} km deməkdir`,
     `On this map 1 cm stands for ${kmPerCm} km`,
     `На этой карте 1 см соответствует ${kmPerCm} км`,
   ] as const;
@@ -221,9 +221,9 @@ export const mapScale = kind('map-scale', [2, 5], (dice, level) => {
     ),
     ...amount(right, [(onMap * otherKmPerCm) / kmPerCm, real, right * 10], UNITS.cm),
     explanation: worked(
-      'Əvvəlcə həqiqi uzunluğu kilometrlə tap, sonra ikinci xəritəyə keç',
-      'Find the real length in kilometres, then go to the second map',
-      'Найди настоящую длину в километрах и перейди ко второй карте',
+      `1 sm birinci xəritədə ${kmPerCm} km, ikincidə ${otherKmPerCm} km deməkdir`,
+      `1 cm stands for ${kmPerCm} km on the first map and ${otherKmPerCm} km on the second`,
+      `1 см на первой карте — это ${kmPerCm} км, а на второй — ${otherKmPerCm} км`,
       realLine,
       math`${real} \div ${otherKmPerCm} = ${right}`,
     ),

@@ -64,9 +64,9 @@ export const rootValue = kind('root-value', [1, 5], (dice, level) => {
             math`${step} = ${right}`,
           )
         : worked(
-            'Hesabi kvadrat kök kvadratı kökaltı ədədə bərabər olan, mənfi olmayan ədəddir',
+            'Hesabi kvadrat kök mənfi olmur, onun kvadratı isə kökaltı ədədə bərabərdir',
             'A square root is the non-negative number whose square is under the sign',
-            'Квадратный корень — это неотрицательное число, квадрат которого стоит под корнем',
+            'Арифметический квадратный корень — это неотрицательное число, квадрат которого стоит под корнем',
             math`${step} = ${right}`,
           ),
   };
@@ -230,6 +230,15 @@ export const addRoots = kind('add-roots', [1, 4], (dice, level) => {
     level - 1,
   );
   if (k < 2) return null;
+  const takenOut = math`${hidden(a)} = ${root(`${a * a} \\times ${n}`)} = ${surd(a, n)}`;
+  const first =
+    level === 1
+      ? say('', '', '')
+      : say(
+          `Əvvəlcə vuruğu kök altından çıxar: ${takenOut}. `,
+          `First take square factors out of the roots: ${takenOut}. `,
+          `Сначала вынеси множитель из-под корня: ${takenOut}. `,
+        );
   return {
     question: simplify(source),
     ...formulas(surd(k, n), [
@@ -242,9 +251,9 @@ export const addRoots = kind('add-roots', [1, 4], (dice, level) => {
       surd(k + 2, n),
     ]),
     explanation: worked(
-      'Kökaltı ədədlər eyni olduqda yalnız əmsallar toplanır və ya çıxılır',
-      'When the roots are the same, only their coefficients are added or subtracted',
-      'Когда корни одинаковы, складывают и вычитают только коэффициенты',
+      `${first.az}Kökaltı ədədlər eyni olduqda yalnız əmsallar toplanır və ya çıxılır`,
+      `${first.en}When the roots are the same, only their coefficients are added or subtracted`,
+      `${first.ru}Когда корни одинаковы, складывают и вычитают только коэффициенты`,
       math`${step} = ${surd(k, n)}`,
     ),
   };

@@ -10,7 +10,7 @@ const snail = kind('snail', [1, 1], (dice) => {
     question: say(
       `İlbiz hündürlüyü ${height} m olan ağaca dırmaşır. O, gündüz ${climb} m qalxır, gecə ${slip} m aşağı sürüşür. Ağacın başına neçənci gün çatacaq?`,
       `A snail climbs a tree ${height} m tall. It goes up ${climb} m each day and slips back ${slip} m each night. On which day does it reach the top?`,
-      `Улитка ползёт на дерево высотой ${height} м. Днём она поднимается на ${climb} м, а ночью сползает на ${slip} м. На который день она достигнет вершины?`,
+      `Улитка ползёт на дерево высотой ${height} м. Днём она поднимается на ${climb} м, а ночью сползает на ${slip} м. На какой день она достигнет вершины?`,
     ),
     ...amount(days, [Math.ceil(height / gain), days - 1]),
     explanation: worked(

@@ -118,7 +118,7 @@ const gathering = (size: number) => {
   if (size <= 100) return say('Parkda', 'In the park', 'В парке');
   return size <= 1500
     ? say('Məktəbdə', 'In a school', 'В школе')
-    : say('Şəhərdə', 'In a town', 'В городе');
+    : say('Stadionda', 'At the stadium', 'На стадионе');
 };
 
 export const girlsAndBoys = scaledKind('p-girls-and-boys', [1, 2], (dice, top, level) => {
@@ -208,7 +208,7 @@ function comparedPair(dice: Dice, known: number, other: number) {
     ),
     working: sentences(
       say(
-        `${second.azGenitive} payı ${other > known ? 'çoxdur' : 'azdır'}:`,
+        `${second.azGenitive} daha ${word.az} ${azOwned(thing)} var:`,
         `${second.en} has ${word.en}:`,
         `У ${second.ruGenitive} ${word.ru}:`,
       ),
@@ -224,7 +224,7 @@ export const moreThan = scaledKind('p-more-than', [2, 5], (dice, top, level) => 
   // Told from the other side, the key word suggests the wrong operation.
   const word = moreOrFewer(known > right);
   const reversed = say(
-    `Bu, ${second.azGenitive} payından ${gap} ədəd ${known > right ? 'çoxdur' : 'azdır'}.`,
+    `Bu, ${second.azGenitive} ${thing.az} sayından ${gap} ədəd ${known > right ? 'çoxdur' : 'azdır'}.`,
     `That is ${gap} ${word.en} than ${second.en} has.`,
     `Это на ${gap} ${word.ru}, чем у ${second.ruGenitive}.`,
   );
@@ -292,7 +292,7 @@ export const busStop = scaledKind('p-bus-stop', [3, 5], (dice, top, level) => {
   const stop = say(
     `Dayanacaqda ${off} nəfər düşdü, ${on} nəfər mindi.`,
     `At a stop, ${off} get off and ${on} get on.`,
-    `На остановке ${ruForm(off, 'вышел', 'вышли', 'вышли')} ${off}, а ${ruForm(on, 'вошёл', 'вошли', 'вошли')} ${on}.`,
+    `На остановке ${ruForm(off, 'вышел', 'вышли', 'вышли')} ${counted(off, PASSENGER).ru}, а ${ruForm(on, 'вошёл', 'вошли', 'вошли')} ${on}.`,
   );
   const aboard = counted(level === 5 ? end : start, PASSENGER);
   if (level === 5) {
@@ -349,9 +349,9 @@ export const evenOut = scaledKind('p-even-out', [5, 5], (dice, top) => {
       has(first, more, thing),
       has(second, fewer, thing),
       say(
-        `Bərabər olması üçün ${first.az} dostuna neçə ${thing.az} verməlidir?`,
+        `Saylar bərabər olsun deyə ${first.az} dostuna neçə ${thing.az} verməlidir?`,
         `How many must ${first.en} give ${second.en} to make it equal?`,
-        `Сколько ${first.ru} ${ruDid(first, 'должен', 'должна')} передать, чтобы у них стало поровну?`,
+        `Сколько ${thing.ru[2]} ${first.ru} ${ruDid(first, 'должен', 'должна')} отдать ${ruDid(second, 'другу', 'подруге')}, чтобы у них стало поровну?`,
       ),
     ),
     ...whole(gift, [2 * gift, more - gift]),
@@ -361,6 +361,8 @@ export const evenOut = scaledKind('p-even-out', [5, 5], (dice, top) => {
         'Hand over half of the difference:',
         'Нужно отдать половину разницы:',
       ),
+      `${minus(more, fewer)}; ${plus(gift, gift)}.`,
+      say('Yoxla:', 'Check:', 'Проверь:'),
       `${minus(more, gift)}; ${plus(fewer, gift)}.`,
     ),
   };

@@ -192,7 +192,7 @@ export const betweenFriends = scaledKind('p-between-friends', [4, 5], (dice, top
       has(first, high, thing),
       has(second, low, thing),
       say(
-        `${third.azGenitive} payı ${second.azGenitive} payından çox, ${first.azGenitive} payından azdır.`,
+        `${third.azGenitive} ${thing.az} sayı ${second.azGenitive} ${thing.az} sayından çox, ${first.azGenitive} ${thing.az} sayından azdır.`,
         `${third.en} has more than ${second.en} but fewer than ${first.en}.`,
         `У ${third.ruGenitive} больше, чем у ${second.ruGenitive}, но меньше, чем у ${first.ruGenitive}.`,
       ),

@@ -233,14 +233,14 @@ export const likeliestColour = kind('p-likeliest-colour', [1, 3], (dice, level) 
   const word = isMost ? say('çox', 'most', 'больше') : say('az', 'least', 'меньше');
   return {
     question: say(
-      `Torbadakı kürələrin sayı: ${shown.az}. Baxmadan biri götürülür. Hansı rəngin çıxma şansı ən ${isMost ? 'çoxdur' : 'azdır'}?`,
+      `Torbadakı kürəciklərin sayı: ${shown.az}. Baxmadan biri götürülür. Hansı rəngin çıxma şansı ən ${isMost ? 'çoxdur' : 'azdır'}?`,
       `Marbles in a bag: ${shown.en}. You take one without looking. Which colour is ${word.en} likely?`,
       `Число шариков в мешке по цветам: ${shown.ru}. Один достают не глядя. У какого цвета ${word.ru} всего шансов?`,
     ),
     right: COLOURS[counts.indexOf(count)] ?? '',
     wrong: COLOURS,
     explanation: say(
-      `Ən ${word.az} kürə bu rəngdədir: ${count}. Deməli, onun şansı da ən ${isMost ? 'çoxdur' : 'azdır'}.`,
+      `Ən ${word.az} kürəcik bu rəngdədir: ${count}. Deməli, onun şansı da ən ${isMost ? 'çoxdur' : 'azdır'}.`,
       `This colour has the ${isMost ? 'most' : 'fewest'} marbles, ${count}, so it is the ${word.en} likely.`,
       `Шариков этого цвета ${word.ru} всего — ${count}, поэтому и шансов у него ${word.ru} всего.`,
     ),
@@ -253,14 +253,14 @@ export const sureDraw = kind('p-sure-draw', [4, 5], (dice, level) => {
     wanted === 1 ? say('bir', 'one red', 'один красный') : say('iki', 'two red', 'два красных');
   return {
     question: say(
-      `Torbada ${red} qırmızı və ${blue} mavi kürə var. Baxmadan ən azı neçə kürə götürmək lazımdır ki, ${goal.az} qırmızı kürə mütləq çıxsın?`,
+      `Torbada ${red} qırmızı və ${blue} mavi kürəcik var. Baxmadan ən azı neçə kürəcik götürmək lazımdır ki, ${goal.az} qırmızı kürəcik mütləq çıxsın?`,
       `A bag has ${red} red and ${blue} blue marbles. What is the fewest you must take, without looking, to be sure of ${goal.en}?`,
       `В мешке красных шариков — ${red}, синих — ${blue}. Какое наименьшее число шариков надо взять не глядя, чтобы точно достать ${goal.ru}?`,
     ),
     ...whole(blue + wanted, [blue, red + wanted, wanted]),
     explanation: sentences(
       say(
-        'Ən pis halda əvvəlcə bütün mavi kürələr çıxır:',
+        'Ən pis halda əvvəlcə bütün mavi kürəciklər çıxır:',
         'At worst, all the blue ones come out first:',
         'В худшем случае сначала попадутся все синие:',
       ),

@@ -51,7 +51,7 @@ export const shadedPart = kind('p-shaded-part', [1, 2], (dice, level) => {
       [count, all - count],
     ]),
     explanation: say(
-      `Cəmi ${all} kvadrat var, ${shape} sayı isə ${count}: ${fraction(count, all)}.`,
+      `Cəmi ${all} kvadrat var, onlardan ${count} kvadrat ${shape} şəklindədir: ${fraction(count, all)}.`,
       `Of ${all} squares, we count ${count}: ${fraction(count, all)}.`,
       `Всего квадратов ${all}, из них таких — ${count}: ${fraction(count, all)}.`,
     ),
@@ -121,9 +121,9 @@ export const wholeFromPart = kind('p-whole-from-part', [4, 5], (dice, level, gra
     ...whole(all, [(part / bottom) * top, part * bottom, all - part], { step: share }),
     explanation: sentences(
       say(
-        `Tam ədəd ${bottom} bərabər paydan ibarətdir:`,
+        `Bütöv ədəd ${bottom} bərabər paydan ibarətdir:`,
         `The whole is ${bottom} equal shares:`,
-        `Равных долей в целом — ${bottom}:`,
+        `Всё число состоит из ${bottom} равных долей:`,
       ),
       `${top > 1 ? `${divided(part, top)}; ` : ''}${times(share, bottom)}.`,
     ),
@@ -263,7 +263,7 @@ export const routeLeft = kind('p-route-left', [4, 5], (dice, level, grade) => {
         `What is left is ${fraction(bottom - top, bottom)} of the route:`,
         `Осталось ${fraction(bottom - top, bottom)} маршрута:`,
       ),
-      `${divided(left, bottom - top)}; ${times(share, bottom)}.`,
+      `${bottom - top > 1 ? `${divided(left, bottom - top)}; ` : ''}${times(share, bottom)}.`,
     ),
   };
 });

@@ -48,8 +48,9 @@ export const countCorners = kind('p-count-corners', [1, 3], (dice, level) => {
   const row = span(1, dice.int(2, level + 2))
     .map(() => dice.pick(['●', '▲', '■']))
     .sort();
-  const corners = row.map((shape) => ({ '▲': 3, '■': 4 })[shape] ?? 0);
-  if (sum(corners) === 0) return null;
+  if (row.every((shape) => shape === '●')) return null;
+  const shown = dice.shuffle(row);
+  const corners = shown.map((shape) => ({ '▲': 3, '■': 4 })[shape] ?? 0);
   return {
     question: lines(
       say(
@@ -57,7 +58,7 @@ export const countCorners = kind('p-count-corners', [1, 3], (dice, level) => {
         'How many corners do these shapes have in all?',
         'Сколько всего углов у этих фигур?',
       ),
-      dice.shuffle(row).join(' '),
+      shown.join(' '),
     ),
     ...whole(sum(corners), [row.length]),
     explanation: sentences(

@@ -118,7 +118,7 @@ export const timesAsMany = scaledKind<Factors>('p-times-as-many', [2, 5], (dice,
       question: sentences(
         has(first, more, thing),
         say(
-          `Bu, ${second.azGenitive} payından ${ratio} dəfə çoxdur.`,
+          `Bu, ${second.azGenitive} ${thing.az} sayından ${ratio} dəfə çoxdur.`,
           `That is ${ratio} times as many as ${second.en} has.`,
           `Это в ${ruTimes(ratio)} больше, чем у ${second.ruGenitive}.`,
         ),
@@ -127,7 +127,7 @@ export const timesAsMany = scaledKind<Factors>('p-times-as-many', [2, 5], (dice,
       ...whole(fewer, [more * ratio, more - ratio]),
       explanation: sentences(
         say(
-          `Deməli, ${second.azGenitive} payı ${ratio} dəfə azdır:`,
+          `Deməli, ${second.azGenitive} ${ratio} dəfə az ${azOwned(thing)} var:`,
           `So ${second.en} has the smaller share:`,
           `Значит, у ${second.ruGenitive} в ${ruTimes(ratio)} меньше:`,
         ),

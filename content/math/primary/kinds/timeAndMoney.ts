@@ -196,10 +196,13 @@ export const dayOfWeek = kind('p-day-of-week', [1, 5], (dice, level, grade) => {
   const sign = level === 3 ? -1 : 1;
   const [period, right] = [counted(days, DAY), today + sign * days];
   const named = weekday(level === 5 ? today - 1 : today);
+  const ruWas = named.ru.endsWith('а') ? 'была' : named.ru.endsWith('е') ? 'было' : 'был';
+  const todayIs = (day: typeof named) =>
+    say(`Bu gün ${day.az} günüdür.`, `Today is ${day.en}.`, `Сегодня ${day.ru}.`);
   const told =
     level === 5
-      ? say(`Dünən ${named.az} idi.`, `Yesterday was ${named.en}.`, `Вчерашний день — ${named.ru}.`)
-      : say(`Bu gün ${named.az} günüdür.`, `Today is ${named.en}.`, `Сегодня ${named.ru}.`);
+      ? say(`Dünən ${named.az} idi.`, `Yesterday was ${named.en}.`, `Вчера ${ruWas} ${named.ru}.`)
+      : todayIs(named);
   const asked =
     sign > 0
       ? say(
@@ -219,11 +222,12 @@ export const dayOfWeek = kind('p-day-of-week', [1, 5], (dice, level, grade) => {
     right: weekday(right),
     wrong: [1, -1, 2, -2, 3, -3].map((slip) => weekday(right + slip)),
     explanation: sentences(
+      ...(level === 5 ? [todayIs(weekday(today))] : []),
       days >= 7
         ? say(
             `Günlər hər 7 gündən bir təkrarlanır. Tam həftələrdən sonra ${days % 7} gün qalır:`,
             `The days repeat every 7. Days left after the whole weeks: ${days % 7}. So:`,
-            `Дни повторяются через 7. После полных недель остаётся ${counted(days % 7, DAY).ru}:`,
+            `Дни недели повторяются каждые 7 дней. После полных недель остаётся ${counted(days % 7, DAY).ru}:`,
           )
         : say('Bu gündən başlayaraq say:', 'Count from today:', 'Считай от сегодняшнего дня:'),
       inEachLanguage(chain),
