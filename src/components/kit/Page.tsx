@@ -9,6 +9,7 @@ import { column, space, themedStyles, usePalette } from '@/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './Button';
+import { MoreBelow, useMoreBelow } from './MoreBelow';
 import { Row } from './Stack';
 
 export interface PageProps {
@@ -22,6 +23,8 @@ export interface PageProps {
   footer?: ReactNode;
   /** Turns on pull to refresh. */
   onRefresh?: () => Promise<unknown>;
+  /** Shows an arrow while there is more to scroll to, where missing it would cost the user. */
+  onMoreBelow?: () => void;
   scrollRef?: Ref<ScrollView>;
   children?: ReactNode;
   testID?: string;
@@ -29,11 +32,13 @@ export interface PageProps {
 
 /** The frame of every screen: safe areas, header, one scrolling column, room for the keyboard. */
 export function Page(props: PageProps) {
-  const { title, actions, pinned, footer, onRefresh, scrollRef, children, testID } = props;
+  const { title, actions, pinned, footer, onRefresh, onMoreBelow, scrollRef, children, testID } =
+    props;
   const styles = useStyles();
   const { accent } = usePalette();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const [isRefreshing, setRefreshing] = useState(false);
+  const { hasMore, watch } = useMoreBelow();
 
   function refresh() {
     setRefreshing(true);
@@ -47,6 +52,7 @@ export function Page(props: PageProps) {
         {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
         <ScrollView
           ref={scrollRef}
+          {...(onMoreBelow && watch)}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           style={styles.scroller}
@@ -64,6 +70,7 @@ export function Page(props: PageProps) {
         >
           {children}
         </ScrollView>
+        {onMoreBelow && hasMore && <MoreBelow onPress={onMoreBelow} />}
         {footer ? (
           <View style={[styles.footer, { paddingBottom: bottom + space.md }]}>{footer}</View>
         ) : null}

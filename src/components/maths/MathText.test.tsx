@@ -1,7 +1,8 @@
 import { render, screen, within } from '@testing-library/react-native';
 
 import { i18n } from '@/i18n';
-import { splitPrompt, typeset } from '@/services/maths/typeset';
+import { questionParts } from '@/services/maths/questionParts';
+import { typeset } from '@/services/maths/typeset';
 
 import { MathText } from './MathText';
 
@@ -55,9 +56,42 @@ test.each([
   ['Work it out:\n$13 - 5$', 'Work it out:'],
   ['What is printed?\nif x:\n    print(x)', 'What is printed?'],
   ['Dice rolls:\n5, 6, 1\nHow many were odd?', null],
+  ['Fill the gap.\nWho are ___ children?', 'Fill the gap.'],
   ['Find $x:\n2$ now', null],
 ])('the prompt of %j is %j', (text, prompt) => {
-  const parts = splitPrompt(text);
+  const parts = questionParts(text);
   expect(parts.prompt).toBe(prompt);
   expect([parts.prompt, parts.body].filter(Boolean).join('\n')).toBe(text);
+});
+
+test.each(['$g = 10$ m/s²', 'Плотность воды — 1000 кг/м³\n$g = 10$ м/с²'])(
+  'the constants %j stand under the problem, and are not its headline',
+  (givens) => {
+    const body = 'Find the pressure.';
+    expect(questionParts(`${body}\n${givens}`)).toEqual({ prompt: null, body, givens });
+  },
+);
+
+test('no line starts with a dash or a lone question mark', () => {
+  expect(wordsOf('Путь — $5$ км, 30, 35, ?')).toEqual(['Путь —', '5', 'км,', '30,', '35, ?']);
+});
+
+test('rows of shapes shrink together to stay whole, and their prose does not', () => {
+  const [long, short] = ['● '.repeat(16).trim(), '▲ ▲'];
+  render(<MathText size={36} text={`Compare\n${long}\n${short}`} />);
+  const sizeOf = (text) => screen.getByText(text).props.style.fontSize;
+  expect(sizeOf(long)).toBeLessThan(sizeOf('Compare'));
+  expect(sizeOf(short)).toBe(sizeOf(long));
+});
+
+test('a formula after an instruction gets a line of its own', () => {
+  expect(questionParts('Simplify: $2x + 7x$')).toMatchObject({
+    prompt: 'Simplify:',
+    body: '$2x + 7x$',
+  });
+});
+
+test('a product of brackets, or a modulus, cannot wrap in its middle', () => {
+  render(<MathText text="$(x-4)(x+3) = |x|$" />);
+  expect(screen.getByText(/\)\u2060\(.*\|\u2060x/, HIDDEN)).toBeTruthy();
 });

@@ -2,7 +2,14 @@ import { memo } from 'react';
 import { Text, useWindowDimensions, View } from 'react-native';
 
 import { useLanguage } from '@/i18n';
-import { SPACE_WIDTH, typeset, type TypesetLine } from '@/services/maths/typeset';
+import {
+  isPicture,
+  SPACE_WIDTH,
+  typeset,
+  unbreakable,
+  widthOf,
+  type TypesetLine,
+} from '@/services/maths/typeset';
 import { COLUMN_WIDTH, space, typeface, usePalette, useTextScale, type ColorRole } from '@/theme';
 
 import { spokenLabel } from '../../../contract/maths/spokenLabel';
@@ -13,6 +20,8 @@ const LINE_GAP = 0.2;
 const INDENT_WIDTH = 0.35;
 /** Text that is large already grows no further than this. */
 const LARGEST_SIZE = 36;
+/** A row of shapes shrinks this far before it wraps. */
+const SMALLEST_PICTURE = 15;
 
 interface MathTextProps {
   /** Prose, with formulas between $ signs. */
@@ -51,8 +60,15 @@ export const MathText = memo(function MathText(props: MathTextProps) {
   );
   // What cannot break, a long fraction say, is drawn smaller instead of being cut off.
   const pen = { em: Math.min(wanted, room / widest), color, fontFamily: typeface(bold) };
+  const longestPicture = Math.max(0, ...lines.filter(isPicture).map(widthOf)) + 1;
+  const pictureEm = Math.min(pen.em, Math.max(SMALLEST_PICTURE, room / longestPicture));
   const drawn = lines.map((line, place) => (
-    <Line key={place} line={line} pen={pen} centered={centered && lines.length === 1} />
+    <Line
+      key={place}
+      line={line}
+      pen={isPicture(line) ? { ...pen, em: pictureEm } : pen}
+      centered={centered && lines.length === 1}
+    />
   ));
 
   const spacing = { rowGap: LINE_GAP * pen.em };
@@ -90,7 +106,7 @@ function Line({ line, pen, centered }: { line: TypesetLine; pen: Pen; centered: 
           textAlign: centered ? 'center' : 'left',
         }}
       >
-        {flatWords.join(' ') || ' '}
+        {flatWords.map(unbreakable).join(' ') || ' '}
       </Text>
     );
   }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLanguage } from '@/i18n';
 import { unwrappedWidth } from '@/services/maths/typeset';
-import { radius, space, usePalette, type ColorRole } from '@/theme';
+import { radius, space, TOUCH_TARGET, usePalette, type ColorRole } from '@/theme';
 
 import { spokenLabel } from '../../../contract/maths/spokenLabel';
 import { disc, Icon, Touchable, type Glyph } from '../kit';
@@ -28,6 +28,8 @@ interface AnswerTilesProps {
   /** Known only in practice, after the answer. */
   correctIndex?: number;
   isFinal: boolean;
+  /** Lower tiles, to leave a long question room. */
+  isCompact: boolean;
   onChoose: (index: number) => void;
 }
 
@@ -48,6 +50,7 @@ export function AnswerTiles({
   chosenIndex,
   correctIndex,
   isFinal,
+  isCompact,
   onChoose,
 }: AnswerTilesProps) {
   const { t } = useTranslation();
@@ -83,6 +86,7 @@ export function AnswerTiles({
             style={[
               styles.tile,
               isGrid && styles.gridTile,
+              isCompact && { minHeight: TOUCH_TARGET },
               { backgroundColor: colors[look.ground], borderColor: colors[look.edge] },
             ]}
           >

@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ScrollView } from 'react-native';
+import { useWindowDimensions, View, type ScrollView } from 'react-native';
 
 import { chooseAnswer, moveTo } from '@/hooks/attempt/useOpenAttempt';
 import { finishAttempt } from '@/hooks/attempt/useOutbox';
@@ -11,10 +11,12 @@ import { useIsConnected } from '@/hooks/useIsConnected';
 import { isUnreachable } from '@/services/api/ApiError';
 import type { Draft } from '@/services/attempts/draft';
 import { tick } from '@/services/device/haptics';
-import { radius, themedStyles } from '@/theme';
+import { lineCount } from '@/services/maths/typeset';
+import { radius, space, themedStyles } from '@/theme';
 
 import type { OpenAttempt } from '../../../contract/api/attempts';
 import { Button, Dialog, IconButton, Page, Row } from '../kit';
+import { usePageWidth, useScaledSize } from '../maths/MathText';
 import { AnswerTiles } from './AnswerTiles';
 import { OverviewSheet } from './OverviewSheet';
 import { PlayerHeader } from './PlayerHeader';
@@ -27,6 +29,15 @@ interface PlayerProps {
   deadline: number | null;
   sendFailure: unknown;
   onLeave: () => void;
+}
+
+/** About what the system's bars, the header, the footer and tiles of full height take. */
+const FRAME_HEIGHT = 470;
+
+function useIsCrowded(text = '') {
+  const size = useScaledSize(20);
+  const textHeight = lineCount(text, usePageWidth() / size) * 1.5 * size;
+  return FRAME_HEIGHT + textHeight > useWindowDimensions().height;
 }
 
 /** One question at a time. Every tap changes only the device's draft, so nothing waits. */
@@ -47,6 +58,7 @@ export function Player({ attempt, draft, deadline, sendFailure, onLeave }: Playe
   const feedback = attempt.feedback.find(({ questionId }) => questionId === question?.id);
   const chosenIndex = (feedback ?? draft.answers[question?.id ?? ''])?.chosenIndex ?? null;
   const isFinal = isPractice && chosenIndex !== null;
+  const isCrowded = useIsCrowded(question?.text);
 
   function choose(index: number) {
     if (!question || isFinal || index === chosenIndex) return;
@@ -61,8 +73,9 @@ export function Player({ attempt, draft, deadline, sendFailure, onLeave }: Playe
 
   const step = (by: number) => jump(position + by);
   const finish = () => (blanks > 0 ? setOverlay('blanks') : finishAttempt(id));
+  const leave = deadline === null ? onLeave : () => setOverlay('leave');
 
-  usePlayerKeys(overlay ? null : { choose, step });
+  usePlayerKeys(overlay ? null : { choose, step, leave });
   useEffect(() => {
     scroller.current?.scrollTo({ y: 0, animated: false });
   }, [position]);
@@ -74,6 +87,7 @@ export function Player({ attempt, draft, deadline, sendFailure, onLeave }: Playe
     <Page
       testID="player"
       scrollRef={scroller}
+      onMoreBelow={() => scroller.current?.scrollToEnd()}
       pinned={
         <PlayerHeader
           attempt={attempt}
@@ -83,7 +97,7 @@ export function Player({ attempt, draft, deadline, sendFailure, onLeave }: Playe
           // Practice says so under the answer, and here it would move the tiles.
           isOffline={!isPractice && (!isConnected || isUnreachable(sendFailure))}
           onOverview={() => setOverlay('overview')}
-          onLeave={deadline === null ? onLeave : () => setOverlay('leave')}
+          onLeave={leave}
         />
       }
       footer={
@@ -112,12 +126,16 @@ export function Player({ attempt, draft, deadline, sendFailure, onLeave }: Playe
         chosenIndex={chosenIndex}
         correctIndex={feedback?.correctIndex}
         isFinal={isFinal}
+        isCompact={isCrowded}
         onChoose={choose}
       />
       {isFinal && (
         <View
           key={`${position} ${!!feedback}`}
-          onLayout={() => feedback && scroller.current?.scrollToEnd()}
+          // Not to the end: a long explanation would push its own start off the screen.
+          onLayout={({ nativeEvent: { layout } }) =>
+            feedback && scroller.current?.scrollTo({ y: layout.y - space.xxl })
+          }
         >
           <PracticeVerdict feedback={feedback} sendFailure={sendFailure} />
         </View>

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLanguage } from '@/i18n';
-import { splitPrompt, unwrappedWidth } from '@/services/maths/typeset';
+import { questionParts } from '@/services/maths/questionParts';
+import { unwrappedWidth } from '@/services/maths/typeset';
 import { space } from '@/theme';
 
 import { spokenLabel } from '../../../contract/maths/spokenLabel';
@@ -11,6 +12,8 @@ import { Card } from '../kit';
 import { MathText, usePageWidth } from '../maths/MathText';
 
 const ONE_LINE_SIZES = [40, 32, 28, 24];
+/** In ems: a pixel picture or a system of equations, say. */
+const SHORT_LISTING_WIDTH = 9;
 
 /** A first-grader's sum fills the page; a long word problem is set smaller, and on the left. */
 function settingFor(text: string, pageWidth: number) {
@@ -31,7 +34,7 @@ interface QuestionTextProps {
 export function QuestionText({ text, number, fills }: QuestionTextProps) {
   const { t } = useTranslation();
   const pageWidth = usePageWidth();
-  const { prompt, body } = splitPrompt(text);
+  const { prompt, body, givens } = questionParts(text);
   const isListing = prompt !== null && body.includes('\n');
   useAnnouncement(`${t('result.question', { number })}. ${spokenLabel(text, useLanguage())}`);
   return (
@@ -39,11 +42,18 @@ export function QuestionText({ text, number, fills }: QuestionTextProps) {
       {prompt !== null && <MathText text={prompt} size={20} bold={isListing} centered />}
       {isListing ? (
         <Card>
-          <MathText text={body} size={18} inset={2 * space.md} />
+          <MathText
+            text={body}
+            size={unwrappedWidth(body) <= SHORT_LISTING_WIDTH ? 24 : 18}
+            inset={2 * space.md}
+          />
         </Card>
       ) : (
         <MathText text={body} bold {...settingFor(body, pageWidth)} />
       )}
+      {givens?.split('\n').map((given) => (
+        <MathText key={given} text={given} tone="soft" centered />
+      ))}
     </View>
   );
 }

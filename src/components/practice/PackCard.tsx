@@ -5,6 +5,7 @@ import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
+import { unbreakable } from '@/services/maths/typeset';
 import { usePalette } from '@/theme';
 
 import type { PackListing } from '../../../contract/api/pupil';
@@ -30,7 +31,7 @@ export function PackCard({ pack, busy, onOpen }: PackCardProps) {
       <Row gap="gap">
         <IconDisc glyph={SUBJECT_ICONS[subject]} mood={canOpen ? 'info' : 'quiet'} />
         <Column fill>
-          <AppText variant="label">{pack.title}</AppText>
+          <AppText variant="label">{unbreakable(pack.title)}</AppText>
           <AppText variant="small" tone="soft">
             {t(`subjects.${subject}`)} · {grades}
           </AppText>

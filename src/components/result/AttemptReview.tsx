@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useDates } from '@/i18n/dates';
-import { space } from '@/theme';
+import { space, useTextScale } from '@/theme';
 
 import type { AttemptResult } from '../../../contract/api/attempts';
 import { AppText, Card, Chips, Column, Notice, Row } from '../kit';
@@ -14,10 +14,14 @@ import { ReviewCard } from './ReviewCard';
 import { ScoreRing } from './ScoreRing';
 import { TopicBreakdown } from './TopicBreakdown';
 
+/** With less room than this, the score goes under its ring. */
+const SCORE_WIDTH = 140;
+
 /** A finished attempt, for the pupil or a parent: the score, the topics, then every question. */
 export function AttemptReview({ result }: { result: AttemptResult }) {
   const { t } = useTranslation();
   const dates = useDates();
+  const textScale = useTextScale();
   const [filter, setFilter] = useState<'all' | 'mistakes'>('all');
   const { correct, total, topics } = result;
   const mistakes = total - correct;
@@ -27,7 +31,7 @@ export function AttemptReview({ result }: { result: AttemptResult }) {
       <Card>
         <Row gap="md" wrap>
           <ScoreRing percent={result.percent} />
-          <Column style={styles.score}>
+          <Column style={[styles.score, { flexBasis: SCORE_WIDTH * textScale }]}>
             <AppText variant="display" testID="score">
               {correct}/{total}
             </AppText>
@@ -80,6 +84,6 @@ export function AttemptReview({ result }: { result: AttemptResult }) {
 }
 
 const styles = StyleSheet.create({
-  score: { flexGrow: 1, flexShrink: 1, flexBasis: 'auto', minWidth: 140 },
+  score: { flexGrow: 1, flexShrink: 1 },
   heading: { marginTop: space.sm },
 });

@@ -8,6 +8,7 @@ export const common = defineMessages({
   save: { az: 'Yadda saxla', en: 'Save', ru: 'Сохранить' },
   done: { az: 'Hazırdır', en: 'Done', ru: 'Готово' },
   retry: { az: 'Təkrar cəhd', en: 'Retry', ru: 'Повторить' },
+  moreBelow: { az: 'Davamı aşağıdadır', en: 'More below', ru: 'Продолжение ниже' },
   loading: { az: 'Yüklənir', en: 'Loading', ru: 'Загрузка' },
   couldNotLoad: { az: 'Yükləmək olmadı', en: 'Could not load', ru: 'Не удалось загрузить' },
   offline: { az: 'Oflayn', en: 'Offline', ru: 'Нет связи' },

@@ -67,7 +67,7 @@ export const player = defineMessages({
     ru: 'Ответы ждут отправки',
   },
   queuedMessage: {
-    az: 'Onlar bu cihazda saxlanılıb və internet qayıdan kimi özü göndəriləcək.',
+    az: 'Onlar bu cihazda saxlanılıb və internet qayıdan kimi avtomatik göndəriləcək.',
     en: 'They are kept on this device, and will be sent by themselves as soon as you are online.',
     ru: 'Они сохранены на этом устройстве и отправятся сами, как только появится связь.',
   },

@@ -35,6 +35,7 @@ export function estimateWidth(text: string) {
   for (const character of text) {
     if (/[\s.,:;!|′'()[\]ilıjI·]/.test(character)) width += 0.33;
     else if (/[mwMWжмшщыюфЖМШЩЫЮФ%\u2190-\u2bff]/.test(character)) width += 0.95;
+    else if (/[A-ZА-ЯƏÇĞÖŞÜ]/.test(character)) width += 0.76;
     else width += 0.66;
   }
   return width;

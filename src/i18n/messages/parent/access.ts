@@ -13,12 +13,16 @@ export const access = defineMessages({
     en: 'Mathematics rounds and practice are always free.',
     ru: 'Раунды и тренировки по математике всегда бесплатны.',
   },
-  test: { az: 'Plan: sınaq alışı', en: 'Plan: test purchase', ru: 'План: пробная покупка' },
-  store: { az: 'Plan: mağazadan alış', en: 'Plan: store purchase', ru: 'План: покупка в магазине' },
+  test: { az: 'Plan: sınaq alışı', en: 'Plan: test purchase', ru: 'Тариф: тестовая покупка' },
+  store: {
+    az: 'Plan: mağazadan alış',
+    en: 'Plan: store purchase',
+    ru: 'Тариф: покупка в магазине',
+  },
   granted: {
     az: 'Plan: operator tərəfindən verilib',
     en: 'Plan: granted by the operator',
-    ru: 'План: выдан оператором',
+    ru: 'Тариф: выдан оператором',
   },
   includes: { az: 'Abunəliyə daxildir', en: 'What access opens', ru: 'Что даёт доступ' },
   allSubjects: {
@@ -35,7 +39,7 @@ export const access = defineMessages({
   testNotice: {
     az: 'Bu, sınaq alışıdır: pul tutulmur.',
     en: 'This is a test purchase. It takes no money.',
-    ru: 'Это пробная покупка: деньги не списываются.',
+    ru: 'Это тестовая покупка: деньги не списываются.',
   },
   purchase: { az: '{{days}} günlük al', en: 'Purchase {{days}} days', ru: 'Купить {{days}} дней' },
   restore: { az: 'Alışları bərpa et', en: 'Restore purchases', ru: 'Восстановить покупки' },

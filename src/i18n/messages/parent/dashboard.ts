@@ -69,7 +69,7 @@ export const dashboard = defineMessages({
   noMistakes: {
     az: 'Göstəriləcək səhv yoxdur',
     en: 'No mistakes to show',
-    ru: 'Ошибок для показа нет',
+    ru: 'Недавних ошибок нет',
   },
   noMistakesMessage: {
     az: 'Açıq raundun sualları raund bitəndən sonra görünür.',

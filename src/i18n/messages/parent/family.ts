@@ -93,7 +93,7 @@ export const child = defineMessages({
   prefilled: {
     az: 'Məktəb və ünvan əvvəlki uşaqdan götürülüb: {{name}}.',
     en: 'The school and place are the same as for {{name}}. Change them if needed.',
-    ru: 'Школа и место — как у предыдущего ребёнка ({{name}}). Их можно изменить.',
+    ru: 'Школа и город — как у предыдущего ребёнка ({{name}}). Их можно изменить.',
   },
   language: { az: 'Sualların dili', en: 'Language of the questions', ru: 'Язык вопросов' },
   password: { az: 'Uşağın şifrəsi', en: 'Child’s password', ru: 'Пароль ребёнка' },

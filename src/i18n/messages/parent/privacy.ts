@@ -6,7 +6,7 @@ export const privacy = defineMessages({
   intro: {
     az: 'Reklam və kənar izləmə yoxdur. Tətbiq yalnız öz serveri ilə əlaqə saxlayır.',
     en: 'There is no advertising and no third-party tracking. The app talks only to its own server.',
-    ru: 'Здесь нет рекламы и сторонней слежки. Приложение связывается только со своим сервером.',
+    ru: 'Здесь нет рекламы и стороннего отслеживания. Приложение связывается только со своим сервером.',
   },
   parentTitle: { az: 'Sizin haqqınızda', en: 'About you', ru: 'О вас' },
   parent: {
