@@ -1,6 +1,5 @@
 import type { Mastery } from '../../rules/mastery';
 import type { StreakRecord } from '../../rules/streak';
-import type { Database } from '../database';
 import { attempts, type AttemptRow, type MasteryRow } from '../schema';
 import { rowAsJson } from './columns';
 import { groupedStatement } from './grouped';
@@ -31,27 +30,62 @@ export const readAttemptState = groupedStatement<{ attemptId: string; now: Date 
     from calls join attempts a on a.id = "attemptId" join children c on c.id = a.child_id`,
 });
 
-// Locks the child before the attempt, as every other writer does. Each later step hangs on
-// `closed`, so either all of it happens or none.
-const WRITE_GRADE = {
-  name: 'write_grade',
+type Grading = Pick<
+  AttemptRow,
+  'id' | 'childId' | 'status' | 'finishedAt' | 'chosen' | 'seqs' | 'correct' | 'level'
+> & {
+  /** The child's and the attempt's, as they were read. */
+  readRevision: number;
+  readSeqs: number[];
+  streak: StreakRecord;
+  mastery: (Mastery & Pick<MasteryRow, 'grade' | 'topic'>)[];
+  termKey: number;
+};
+
+/**
+ * No row, and nothing written, where the child or the attempt changed after it was read, or the
+ * group has another grading of that child. Like every writer, it locks children in order, each
+ * before their attempt. The later steps hang on `closed`, so either all of them happen or none.
+ */
+export const writeGrade = groupedStatement<Grading, object>({
+  name: 'write_grades',
+  fields: {
+    id: 'uuid',
+    childId: 'uuid',
+    status: 'text',
+    finishedAt: 'timestamptz',
+    chosen: 'smallint[]',
+    seqs: 'bigint[]',
+    correct: 'smallint',
+    level: 'float8',
+    readRevision: 'int',
+    readSeqs: 'bigint[]',
+    streak: 'jsonb',
+    mastery: 'json',
+    termKey: 'int',
+  },
   text: `
-    with pupil as (
-      select id, city_id, district_id, school_id, grade || class_letter as class_name
-      from children where id = $2 and revision = $3 for no key update
+    , pupils as materialized (
+      select * from (select distinct on ("childId") * from calls order by "childId") as sorted,
+      lateral (
+        select city_id, district_id, school_id, grade || class_letter as class_name
+        from children where id = "childId" and revision = "readRevision" for no key update
+      ) as unchanged
     ), closed as (
-      update attempts
-      set status = $5, finished_at = $6, chosen = $7, seqs = $8, correct = $9, level = $10
-      where id = $1 and status = 'in_progress' and seqs = $4 and exists (select from pupil)
-      returning kind, subject, day, correct, total
+      update attempts a
+      set status = p.status, finished_at = "finishedAt", chosen = p.chosen, seqs = p.seqs,
+        correct = p.correct, level = p.level
+      from pupils p
+      where a.id = p.id and a.status = 'in_progress' and a.seqs = "readSeqs"
+      returning p.*, kind, subject, day, total
     ), counted as (
-      update children set revision = revision + 1, streak = $11::text::jsonb
-      where id = $2 and exists (select from closed)
+      update children set revision = revision + 1, streak = closed.streak
+      from closed where children.id = "childId"
     ), learned as (
       insert into topic_mastery (child_id, subject, grade, topic, answered, correct, level, trail,
         daily_level, daily_trail, last_day)
-      select $2, closed.subject, m.*, closed.day
-      from closed, json_to_recordset($12::text::json) as m (grade smallint, topic int, answered int,
+      select "childId", subject, m.*, day
+      from closed, json_to_recordset(mastery) as m (grade smallint, topic int, answered int,
         correct int, level float8, trail text, "dailyLevel" float8, "dailyTrail" text)
       on conflict (child_id, subject, grade, topic) do update
       set answered = excluded.answered, correct = excluded.correct, level = excluded.level,
@@ -61,29 +95,11 @@ const WRITE_GRADE = {
     ), ranked as (
       insert into standings (child_id, term, city_id, district_id, school_id, class_name, rounds,
         correct, total)
-      select id, $13, city_id, district_id, school_id, class_name, 1, correct, total
-      from pupil, closed where kind = 'daily'
+      select "childId", "termKey", city_id, district_id, school_id, class_name, 1, correct, total
+      from closed where kind = 'daily'
       on conflict (child_id, term) do update
       set rounds = standings.rounds + 1, correct = standings.correct + excluded.correct,
         total = standings.total + excluded.total
     )
-    select true from closed`,
-};
-
-export interface Grading {
-  graded: AttemptRow;
-  streak: StreakRecord;
-  mastery: (Mastery & Pick<MasteryRow, 'grade' | 'topic'>)[];
-  termKey: number;
-}
-
-/** False, with nothing written, where the child or the attempt changed after `before` was read. */
-export async function writeGrade(database: Database, before: AttemptState, grading: Grading) {
-  const { id, childId, status, finishedAt, chosen, seqs, correct, level } = grading.graded;
-  const rows = await database.run(WRITE_GRADE, [
-    ...[id, childId, before.revision, before.attempt.seqs],
-    ...[status, finishedAt, chosen, seqs, correct, level],
-    ...[JSON.stringify(grading.streak), JSON.stringify(grading.mastery), grading.termKey],
-  ]);
-  return rows.length > 0;
-}
+    select turn from closed`,
+});

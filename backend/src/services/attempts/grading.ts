@@ -34,15 +34,20 @@ export async function grade(
     (topic) => (learned.get(topic) ?? before.get(topic) ?? NO_MASTERY).dailyLevel,
   );
 
-  const graded: AttemptRow = {
-    ...attempt,
+  const outcome = {
     status,
     finishedAt: status === 'expired' ? attempt.deadline : context.now().toISOString(),
+    chosen: sheet.chosen,
+    seqs: sheet.seqs,
     correct: answers.filter(({ isCorrect }) => isCorrect).length,
     level: levels.reduce((total, level) => total + level) / levels.length,
   };
-  const isWritten = await writeGrade(context.database, state, {
-    graded,
+  const written = await writeGrade(context.database, {
+    id: attempt.id,
+    childId: attempt.childId,
+    readRevision: state.revision,
+    readSeqs: state.attempt.seqs,
+    ...outcome,
     streak: isDaily ? streakAfterRound(state.streak, attempt.day) : state.streak,
     mastery: Array.from(learned, ([topic, mastery]) => ({
       topic,
@@ -51,7 +56,7 @@ export async function grade(
     })),
     termKey: termOn(attempt.day, context.termStarts).key,
   });
-  return isWritten ? graded : null;
+  return written ? { ...attempt, ...outcome } : null;
 }
 
 /** An attempt as it stands now: one past its deadline is graded first. */
