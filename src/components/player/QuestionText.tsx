@@ -12,8 +12,10 @@ import { Card } from '../kit';
 import { MathText, usePageWidth } from '../maths/MathText';
 
 const ONE_LINE_SIZES = [40, 32, 28, 24];
-/** In ems: a pixel picture or a system of equations, say. */
-const SHORT_LISTING_WIDTH = 9;
+
+/** A pixel picture or a system of equations is set larger than a program. */
+const listingSize = (text: string) =>
+  text.split('\n').length <= 4 && unwrappedWidth(text) <= 9 ? 24 : 18;
 
 /** A first-grader's sum fills the page; a long word problem is set smaller, and on the left. */
 function settingFor(text: string, pageWidth: number) {
@@ -42,11 +44,7 @@ export function QuestionText({ text, number, fills }: QuestionTextProps) {
       {prompt !== null && <MathText text={prompt} size={20} bold={isListing} centered />}
       {isListing ? (
         <Card>
-          <MathText
-            text={body}
-            size={unwrappedWidth(body) <= SHORT_LISTING_WIDTH ? 24 : 18}
-            inset={2 * space.md}
-          />
+          <MathText text={body} size={listingSize(body)} inset={2 * space.md} />
         </Card>
       ) : (
         <MathText text={body} bold {...settingFor(body, pageWidth)} />
