@@ -50,4 +50,15 @@ program
   .description('Give a parent a new password, and print it')
   .action(resetPasswordCommand);
 
+const backupCommands = () => import('./commands/backup');
+
+program
+  .command('backup <file>')
+  .description('Write everything in the database to a new file')
+  .action(async (file) => (await backupCommands()).backupCommand(file));
+program
+  .command('restore <file>')
+  .description('Load a backup into a database that has no accounts, all or nothing')
+  .action(async (file) => (await backupCommands()).restoreCommand(file));
+
 await runProgram(program);

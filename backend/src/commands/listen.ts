@@ -13,6 +13,19 @@ interface Listening {
   onReady(url: string): void | Promise<void>;
 }
 
+const DRAIN_MS = 20_000;
+const IDLE_CHECK_MS = 100;
+
+/** Closing alone would wait for each kept-alive connection that was busy at that moment. */
+async function drain(app: FastifyInstance) {
+  const closeIdle = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_MS);
+  const giveUp = setTimeout(() => app.server.closeAllConnections(), DRAIN_MS);
+  await app.close().finally(() => {
+    clearInterval(closeIdle);
+    clearTimeout(giveUp);
+  });
+}
+
 /** Serves until SIGTERM or SIGINT, then lets the requests under way finish. */
 export async function serveUntilStopped(
   app: FastifyInstance,
@@ -23,8 +36,12 @@ export async function serveUntilStopped(
   try {
     await app.listen({ host, port });
   } catch (error) {
-    if (failureCode(error) !== 'EADDRINUSE') throw error;
-    throw new OperatorError(`Port ${port} is in use. Stop what uses it, or set PORT.`);
+    if (!(error instanceof Error && 'syscall' in error)) throw error;
+    throw new OperatorError(
+      failureCode(error) === 'EADDRINUSE'
+        ? `Port ${port} is in use. Stop what uses it, or set PORT.`
+        : `Cannot listen where HOST and PORT say: ${error.message}`,
+    );
   }
   const stopUpkeep = startUpkeep(context, (error) =>
     app.log.error({ failure: describeFailure(error) }, 'Upkeep failed'),
@@ -36,7 +53,7 @@ export async function serveUntilStopped(
     );
     await stopSignal;
   } finally {
-    await app.close();
+    await drain(app);
     await stopUpkeep();
   }
 }

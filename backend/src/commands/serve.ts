@@ -1,5 +1,4 @@
 import { buildServer } from '../handlers/server';
-import { DEFAULT_RATE_LIMITS } from '../middleware/rateLimits';
 import { testVerifier } from '../services/purchaseVerifier';
 import { readSettings } from '../settings';
 import { serveUntilStopped } from './listen';
@@ -15,7 +14,7 @@ export function serve({ testBilling }: { testBilling?: boolean }): Promise<void>
   return withContext(
     async (context) => {
       await ensureStarterBank(context);
-      const app = await buildServer(context, { ...settings, rateLimits: DEFAULT_RATE_LIMITS });
+      const app = await buildServer(context, settings);
       await serveUntilStopped(app, context, { ...settings, onReady });
     },
     { verifier: testBilling ? testVerifier : null },

@@ -1,3 +1,4 @@
+import type { SQL } from 'drizzle-orm';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 
 /** The query builder, on the database or inside a transaction. */
@@ -31,6 +32,9 @@ export function failureCode(error: unknown): string | undefined {
   return 'code' in error && typeof error.code === 'string' ? error.code : failureCode(error.cause);
 }
 
+export const rootCause = (error: unknown): unknown =>
+  error instanceof Error && error.cause ? rootCause(error.cause) : error;
+
 export const UNIQUE_VIOLATION = '23505';
 export const FOREIGN_KEY_VIOLATION = '23503';
 const DEADLOCK = '40P01';
@@ -52,6 +56,10 @@ export const databaseOn = (driver: Driver): Database => ({
   run: (statement, values) => pastDeadlocks(() => driver.run(statement, values)),
   transaction: (work) => pastDeadlocks(() => driver.orm.transaction(work)),
 });
+
+/** Both drivers give rows this way, which the query builder's common type does not say. */
+export const rowsOf = async <Row>(orm: Orm, query: SQL): Promise<Row[]> =>
+  ((await orm.execute(query)) as { rows: Row[] }).rows;
 
 /** The row that a query is certain to return. */
 export function theRow<Row>([row]: readonly Row[]): Row {

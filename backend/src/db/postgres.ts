@@ -1,8 +1,17 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
-import { databaseOn, ORM_OPTIONS, type Database, type Statement } from './database';
-import { MIGRATIONS } from './migrations';
+import { OperatorError } from '../operatorError';
+import {
+  databaseOn,
+  failureCode,
+  ORM_OPTIONS,
+  rootCause,
+  type Orm,
+  type Database,
+  type Statement,
+} from './database';
+import { MIGRATIONS, refuseNewerDatabase } from './migrations';
 
 const MIGRATION_LOCK = 7_110_025;
 const POOL = {
@@ -10,6 +19,7 @@ const POOL = {
   connectionTimeoutMillis: 10_000,
   idleTimeoutMillis: 60_000,
   keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
 };
 
 /** Servers that start together take turns, so each migration runs once. */
@@ -18,10 +28,29 @@ async function migrateInTurn(pool: pg.Pool) {
   try {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
     await migrate(drizzle(client), MIGRATIONS);
+    await refuseNewerDatabase(drizzle(client));
+    await client.query('select pg_advisory_unlock($1)', [MIGRATION_LOCK]);
   } finally {
-    // Closing the connection frees the lock.
-    client.release(true);
+    client.release();
   }
+}
+
+/** The query builder's own transaction never gives back a connection that dies at BEGIN. */
+function ormOn(pool: pg.Pool): Orm {
+  const transaction: Orm['transaction'] = async (work, config) => {
+    const client = await pool.connect();
+    const onClient: Orm = drizzle(client, ORM_OPTIONS);
+    return onClient.transaction(work, config).finally(() => client.release());
+  };
+  return Object.assign(drizzle(pool, ORM_OPTIONS), { transaction });
+}
+
+/** The driver's reasons name the host, the user or the database, but never the password. */
+function openingFault(error: unknown): OperatorError {
+  if (error instanceof OperatorError) return error;
+  const cause = rootCause(error);
+  const reason = (cause instanceof Error && cause.message) || failureCode(error);
+  return new OperatorError(`Cannot open the database that DATABASE_URL names: ${reason}`);
 }
 
 export async function openPostgres(connectionString: string): Promise<Database> {
@@ -29,9 +58,14 @@ export async function openPostgres(connectionString: string): Promise<Database> 
   // A lost connection fails its own query and is replaced. Unheard, its event would end the process.
   const carryOn = () => undefined;
   pool.on('error', carryOn).on('connect', (client) => client.on('error', carryOn));
-  await migrateInTurn(pool);
+  try {
+    await migrateInTurn(pool);
+  } catch (error) {
+    await pool.end();
+    throw openingFault(error);
+  }
   return databaseOn({
-    orm: drizzle(pool, ORM_OPTIONS),
+    orm: ormOn(pool),
     run: async <Row>({ name, text }: Statement, values: unknown[]) =>
       (await pool.query({ name, text, values })).rows as Row[],
     tidy: () => Promise.resolve(),

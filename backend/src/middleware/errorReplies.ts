@@ -6,7 +6,7 @@ import {
   type ErrorReply,
   type FieldFault,
 } from '../../../contract/errors';
-import { failureCode } from '../db/database';
+import { failureCode, rootCause } from '../db/database';
 import { Refusal } from '../services/refusal';
 
 const BY_STATUS: Record<number, ErrorCode> = {
@@ -17,15 +17,12 @@ const BY_STATUS: Record<number, ErrorCode> = {
 };
 const MOST_FIELDS = 20;
 /** SQLSTATE classes 08 and 57 are lost connections and shutdowns; E… codes come from sockets. */
-const UNREACHABLE_CODE = /^(08|57P|53300|E[A-Z_]+$)/;
+const UNREACHABLE_CODE = /^(08|57P|53300|E(?!RR_)[A-Z_]+$)/;
 /** The driver gives these no code. */
 const UNREACHABLE_MESSAGE =
-  /^(Connection terminated|timeout exceeded when trying|Client has encountered)/;
+  /^(Connection terminated|timeout exceeded when trying|Client has encountered|Client was closed)/;
 
-const rootCause = (error: unknown): unknown =>
-  error instanceof Error && error.cause ? rootCause(error.cause) : error;
-
-function isDatabaseUnreachable(error: unknown): boolean {
+export function isDatabaseUnreachable(error: unknown): boolean {
   const cause = rootCause(error);
   return (
     UNREACHABLE_CODE.test(failureCode(error) ?? '') ||

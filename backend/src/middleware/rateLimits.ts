@@ -16,8 +16,6 @@ export interface RateLimits {
   perAccount: number;
 }
 
-export const DEFAULT_RATE_LIMITS: RateLimits = { perAddress: 600, perAccount: 600 };
-
 const KEYS_HELD = 100_000;
 
 /** Counts a request against its account, or against its address where it has no account. */
@@ -30,6 +28,8 @@ export async function createRateGuard(app: FastifyInstance, limits: RateLimits |
     keyGenerator: ({ caller }) => caller?.id ?? '',
   });
   return async (request: FastifyRequest, reply: FastifyReply) => {
+    // A load balancer must not take a busy address for a sick server.
+    if (request.routeOptions.url === '/health') return;
     const verdict = await (request.caller ? byAccount : byAddress)(request);
     if (verdict.isAllowed || !verdict.isExceeded) return;
     reply.header('retry-after', verdict.ttlInSeconds);

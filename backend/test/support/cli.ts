@@ -20,10 +20,16 @@ export const freshDatabaseSettings = async () =>
     ? { DATABASE_URL: await createDatabaseOn(POSTGRES_URL) }
     : { DATA_DIR: scratchFolder() };
 
+/** BUILT_SERVER=1 runs what `npm run build` made, which starts faster than the source. */
+const programOf = (entry) =>
+  process.env.BUILT_SERVER
+    ? [`dist/server/${entry}.mjs`]
+    : ['--import', 'tsx', `backend/src/${entry}.ts`];
+
 function launch(commandLine, settings, entry = 'cli') {
   const child = spawn(
     process.execPath,
-    ['--import', 'tsx', `backend/src/${entry}.ts`, ...commandLine],
+    [...programOf(entry), ...commandLine],
     {
       env: { ...process.env, DATABASE_URL: '', HOST: '', PORT: '0', ...settings },
     },
