@@ -14,6 +14,7 @@ import {
 import { MIGRATIONS, refuseNewerDatabase } from './migrations';
 
 const MIGRATION_LOCK = 7_110_025;
+const SHUTDOWN_CLASS = '57P';
 const POOL = {
   max: 20,
   connectionTimeoutMillis: 10_000,
@@ -40,7 +41,16 @@ function ormOn(pool: pg.Pool): Orm {
   const transaction: Orm['transaction'] = async (work, config) => {
     const client = await pool.connect();
     const onClient: Orm = drizzle(client, ORM_OPTIONS);
-    return onClient.transaction(work, config).finally(() => client.release());
+    let isShutDown = false;
+    try {
+      return await onClient.transaction(work, config);
+    } catch (error) {
+      // The server says so before it closes the socket, and the pool would lend it out meanwhile.
+      isShutDown = failureCode(error)?.startsWith(SHUTDOWN_CLASS) ?? false;
+      throw error;
+    } finally {
+      client.release(isShutDown);
+    }
   };
   return Object.assign(drizzle(pool, ORM_OPTIONS), { transaction });
 }

@@ -27,13 +27,9 @@ const programOf = (entry) =>
     : ['--import', 'tsx', `backend/src/${entry}.ts`];
 
 function launch(commandLine, settings, entry = 'cli') {
-  const child = spawn(
-    process.execPath,
-    [...programOf(entry), ...commandLine],
-    {
-      env: { ...process.env, DATABASE_URL: '', HOST: '', PORT: '0', ...settings },
-    },
-  );
+  const child = spawn(process.execPath, [...programOf(entry), ...commandLine], {
+    env: { ...process.env, DATABASE_URL: '', HOST: '', PORT: '0', ...settings },
+  });
   const printed = { stdout: '', stderr: '' };
   for (const stream of ['stdout', 'stderr']) {
     child[stream].setEncoding('utf8').on('data', (text) => (printed[stream] += text));
