@@ -174,3 +174,16 @@ test('tiles say what is locked and what has no questions', async ({ page, api, n
   await openApp(other, await api.newPupil());
   await expect(tile(other, 'cs')).toContainText('No questions yet');
 });
+
+test('a round and its result need no code that is not on the device at its start', async ({
+  page,
+  api,
+}) => {
+  await openApp(page, await api.newPupil());
+  await expect(tile(page)).toBeVisible();
+  await page.route('**/_expo/**', (route) => route.abort());
+  await startRound(page);
+  await answer(page, 2);
+  await finishEarly(page);
+  await expect(score(page)).toHaveText('2/25');
+});
