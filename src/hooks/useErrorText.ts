@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '@/i18n';
 import { ApiError } from '@/services/api/ApiError';
 
 /** Puts any failure into words, in the app's language. */

@@ -1,7 +1,7 @@
 import './pluralRules';
 
 import { createInstance } from 'i18next';
-import { initReactI18next, useTranslation } from 'react-i18next';
+import { create } from 'zustand';
 
 import { inEachLanguage, type Language, type Localized } from '../../contract/curriculum';
 import { messagesIn } from './catalogue';
@@ -25,7 +25,7 @@ declare module 'i18next' {
 
 export const i18n = createInstance();
 
-i18n.use(initReactI18next).init({
+i18n.init({
   lng: 'az',
   fallbackLng: false,
   initAsync: false,
@@ -36,4 +36,13 @@ i18n.use(initReactI18next).init({
 /** Each language under its own name, whichever language the app is in. */
 export const LANGUAGE_NAMES: Localized = { az: 'Azərbaycanca', en: 'English', ru: 'Русский' };
 
-export const useLanguage = () => useTranslation().i18n.language as Language;
+const speaking = (language: string) => ({
+  language: language as Language,
+  t: i18n.getFixedT(language),
+});
+
+/** One translator for all. react-i18next makes one for each component, which slows every screen. */
+export const useTranslation = create(() => speaking(i18n.language));
+i18n.on('languageChanged', (language) => useTranslation.setState(speaking(language)));
+
+export const useLanguage = () => useTranslation().language;

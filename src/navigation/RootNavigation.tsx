@@ -2,9 +2,9 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@/hooks/useAccount';
+import { useTranslation } from '@/i18n';
 import { openAccountCache } from '@/services/cache/accountCache';
 import type { Account } from '@/services/session/session';
 import { usePalette, useScheme } from '@/theme';

@@ -1,7 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
-import { useTranslation } from 'react-i18next';
 
 import { useCopy } from '@/hooks/parent/useCopy';
+import { useTranslation } from '@/i18n';
 
 import { AppText, Button, Card, Column } from '../kit';
 

@@ -1,7 +1,7 @@
 import type { Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import type { Saving } from '@/hooks/parent/useApiForm';
+import { useTranslation } from '@/i18n';
 
 import { FormField } from '../forms/FormField';
 import { Dialog, ErrorNotice } from '../kit';

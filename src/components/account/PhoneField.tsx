@@ -2,10 +2,9 @@ import type { CountryCode } from 'libphonenumber-js';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useFaultText } from '@/hooks/useFaultText';
-import { useLanguage } from '@/i18n';
+import { useLanguage, useTranslation } from '@/i18n';
 import COUNTRY_NAMES from '@/i18n/countryNames.json';
 import { callingCode, formatPhone, phoneValue, type TypedPhone } from '@/services/phone/typedPhone';
 import { radius, space, themedStyles, TOUCH_TARGET } from '@/theme';

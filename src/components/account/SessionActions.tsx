@@ -2,12 +2,12 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useApiForm } from '@/hooks/parent/useApiForm';
 import { leaveAccount } from '@/hooks/useAccount';
 import { useApiMutation } from '@/hooks/useApi';
 import { showToast } from '@/hooks/useToast';
+import { useTranslation } from '@/i18n';
 import { device } from '@/store/deviceStore';
 
 import type { ChildCard } from '../../../contract/api/children';

@@ -1,10 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import Languages from 'lucide-react-native/icons/languages';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLanguageChange } from '@/hooks/useAccount';
-import { LANGUAGE_NAMES, useLanguage } from '@/i18n';
+import { LANGUAGE_NAMES, useLanguage, useTranslation } from '@/i18n';
 import { radius, space, themedStyles } from '@/theme';
 
 import { LANGUAGES } from '../../../contract/curriculum';

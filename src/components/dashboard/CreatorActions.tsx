@@ -5,12 +5,12 @@ import RotateCcwKey from 'lucide-react-native/icons/rotate-ccw-key';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useApiForm } from '@/hooks/parent/useApiForm';
 import { useChildExit } from '@/hooks/parent/useChildData';
 import { useCopy } from '@/hooks/parent/useCopy';
 import { showToast } from '@/hooks/useToast';
+import { useTranslation } from '@/i18n';
 import { device } from '@/store/deviceStore';
 
 import type { ChildCard } from '../../../contract/api/children';

@@ -1,8 +1,8 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTranslation } from '@/i18n';
 import { useDates } from '@/i18n/dates';
 import { radius, space, themedStyles, useLargeText } from '@/theme';
 

@@ -1,8 +1,8 @@
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useChildExit } from '@/hooks/parent/useChildData';
+import { useTranslation } from '@/i18n';
 
 import type { ChildCard } from '../../../contract/api/children';
 import { UnlinkDialog } from '../family/UnlinkDialog';

@@ -2,9 +2,8 @@ import ChartBar from 'lucide-react-native/icons/chart-bar';
 import MoveRight from 'lucide-react-native/icons/move-right';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { useTranslation } from 'react-i18next';
 
-import { useLanguage } from '@/i18n';
+import { useLanguage, useTranslation } from '@/i18n';
 import { useTextScale } from '@/theme';
 
 import type { SubjectProgress } from '../../../contract/api/pupil';

@@ -1,5 +1,6 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/i18n';
 
 import type { Dashboard } from '../../../contract/api/children';
 import { PERCENT_WINDOW_DAYS } from '../../../contract/limits';

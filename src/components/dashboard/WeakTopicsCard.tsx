@@ -1,8 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useTranslation } from '@/i18n';
 import { radius, space, useLargeText } from '@/theme';
 
 import type { WeakTopic } from '../../../contract/api/children';

@@ -1,8 +1,8 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n';
 import { device } from '@/store/deviceStore';
 import type { KnownPupil } from '@/store/slices/pupils';
 

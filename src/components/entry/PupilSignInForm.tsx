@@ -1,10 +1,10 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { usePupilSignIn, useSignInLock } from '@/hooks/usePupilSignIn';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useTimeLeft } from '@/hooks/useTimeLeft';
+import { useTranslation } from '@/i18n';
 import { minutesAndSeconds } from '@/i18n/dates';
 import { hasCode } from '@/services/api/ApiError';
 import { device } from '@/store/deviceStore';

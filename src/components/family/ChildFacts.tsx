@@ -3,8 +3,8 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Flame from 'lucide-react-native/icons/flame';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n';
 import { moods } from '@/theme';
 
 import type { AccessState } from '../../../contract/api/access';

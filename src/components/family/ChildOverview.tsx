@@ -1,8 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n';
 import { radius, space, themedStyles, useLargeText } from '@/theme';
 
 import type { Family } from '../../../contract/api/children';

@@ -1,5 +1,6 @@
 import { useFormContext, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/i18n';
 
 import { TEXT_LENGTHS } from '../../../contract/limits';
 import { FormField } from '../forms/FormField';

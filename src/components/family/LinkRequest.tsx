@@ -1,7 +1,7 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useTranslation } from 'react-i18next';
 
 import { useApiMutation } from '@/hooks/useApi';
+import { useTranslation } from '@/i18n';
 import { useDates } from '@/i18n/dates';
 
 import type { LinkedParent } from '../../../contract/api/links';

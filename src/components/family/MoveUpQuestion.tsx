@@ -1,7 +1,7 @@
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
-import { useTranslation } from 'react-i18next';
 
 import { useApiMutation } from '@/hooks/useApi';
+import { useTranslation } from '@/i18n';
 
 import type { ChildCard } from '../../../contract/api/children';
 import { AppText, Button, ErrorNotice, Row, SectionCard } from '../kit';

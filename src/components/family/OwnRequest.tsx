@@ -1,8 +1,8 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import { useTranslation } from 'react-i18next';
 
 import { useApiMutation } from '@/hooks/useApi';
+import { useTranslation } from '@/i18n';
 import { useDates } from '@/i18n/dates';
 
 import type { Family } from '../../../contract/api/children';

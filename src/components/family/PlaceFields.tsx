@@ -1,5 +1,6 @@
 import { useController, useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/i18n';
 
 import type { ChildDetails } from '../../../contract/api/children';
 import type { Region } from '../../../contract/api/places';

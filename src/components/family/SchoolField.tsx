@@ -1,9 +1,9 @@
 import School from 'lucide-react-native/icons/school';
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useSchoolSuggestions } from '@/hooks/parent/useSchoolSuggestions';
 import { useFaultText } from '@/hooks/useFaultText';
+import { useTranslation } from '@/i18n';
 
 import type { ChildDetails } from '../../../contract/api/children';
 import { TEXT_LENGTHS } from '../../../contract/limits';

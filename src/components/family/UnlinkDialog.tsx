@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useApiMutation } from '@/hooks/useApi';
+import { useTranslation } from '@/i18n';
 
 import { Dialog, ErrorNotice } from '../kit';
 

@@ -1,9 +1,9 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Saving } from '@/hooks/parent/useApiForm';
 import { useUnloadQuestion } from '@/hooks/parent/useUnloadQuestion';
+import { useTranslation } from '@/i18n';
 
 import { AppText, Button, Column, Dialog, ErrorNotice, Page } from '../kit';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTranslation } from '@/i18n';
 import { radius, space, themedStyles, TOUCH_TARGET } from '@/theme';
 
 import { searchKey } from '../../../contract/searchKey';

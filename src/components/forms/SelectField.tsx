@@ -1,8 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, type View } from 'react-native';
 
+import { useTranslation } from '@/i18n';
 import { radius, space, themedStyles } from '@/theme';
 
 import { AppText, FieldFrame, Icon, Touchable } from '../kit';

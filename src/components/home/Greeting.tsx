@@ -1,8 +1,8 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Settings from 'lucide-react-native/icons/settings';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useTranslation } from '@/i18n';
 import { radius, space, TOUCH_TARGET, useLargeText } from '@/theme';
 
 import { AppText, Avatar, Column, Icon, Row, Touchable, type Glyph } from '../kit';

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import type { AttemptStarter } from '@/hooks/attempt/useStartAttempt';
+import { useTranslation } from '@/i18n';
 import { isUnreachable } from '@/services/api/ApiError';
 
 import type { Subject } from '../../../contract/curriculum';

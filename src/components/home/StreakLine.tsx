@@ -1,5 +1,6 @@
 import Flame from 'lucide-react-native/icons/flame';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/i18n';
 
 import { AppText, Icon, Row } from '../kit';
 

@@ -2,9 +2,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
-import { useTranslation } from 'react-i18next';
 
 import { useTimeLeft } from '@/hooks/useTimeLeft';
+import { useTranslation } from '@/i18n';
 import { minutesAndSeconds } from '@/i18n/dates';
 import { useDeviceStore } from '@/store/deviceStore';
 import { moods, space, themedStyles, useTextScale } from '@/theme';

@@ -1,10 +1,10 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useId, useState, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useTranslation } from '@/i18n';
 import { radius, space, textStyle, themedStyles, usePalette } from '@/theme';
 
 import { AppText } from './AppText';

@@ -1,8 +1,8 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type ScrollViewProps } from 'react-native';
 
+import { useTranslation } from '@/i18n';
 import { column, space, themedStyles, TOUCH_TARGET } from '@/theme';
 
 import { disc, Icon } from './Icon';

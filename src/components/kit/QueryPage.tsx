@@ -1,9 +1,9 @@
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useIsConnected } from '@/hooks/useIsConnected';
+import { useTranslation } from '@/i18n';
 import { useDates } from '@/i18n/dates';
 import { isUnreachable } from '@/services/api/ApiError';
 

@@ -3,10 +3,10 @@ import Lock from 'lucide-react-native/icons/lock';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useErrorText } from '@/hooks/useErrorText';
+import { useTranslation } from '@/i18n';
 import { isAccessRefusal, isUnreachable } from '@/services/api/ApiError';
 import { space, usePalette, type Mood } from '@/theme';
 

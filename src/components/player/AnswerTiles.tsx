@@ -1,9 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useLanguage } from '@/i18n';
+import { useLanguage, useTranslation } from '@/i18n';
 import { unwrappedWidth } from '@/services/maths/typeset';
 import { radius, space, TOUCH_TARGET, usePalette, type ColorRole } from '@/theme';
 

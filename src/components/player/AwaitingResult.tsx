@@ -1,8 +1,8 @@
 import Clock from 'lucide-react-native/icons/clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n';
 import { isUnreachable } from '@/services/api/ApiError';
 
 import { Button, Column, EmptyState, ErrorState, LoadingState, Notice, Page } from '../kit';

@@ -1,9 +1,9 @@
 import Clock from 'lucide-react-native/icons/clock';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTimeLeft } from '@/hooks/useTimeLeft';
+import { useTranslation } from '@/i18n';
 import { minutesAndSeconds } from '@/i18n/dates';
 import { radius, space, useLargeText, usePalette } from '@/theme';
 

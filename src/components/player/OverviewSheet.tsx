@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTranslation } from '@/i18n';
 import { radius, space, themedStyles, TOUCH_TARGET } from '@/theme';
 
 import { AppText, Button, Sheet, Touchable } from '../kit';

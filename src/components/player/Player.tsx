@@ -1,13 +1,13 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View, type ScrollView } from 'react-native';
 
 import { chooseAnswer, moveTo } from '@/hooks/attempt/useOpenAttempt';
 import { finishAttempt } from '@/hooks/attempt/useOutbox';
 import { usePlayerKeys } from '@/hooks/attempt/usePlayerKeys';
 import { useIsConnected } from '@/hooks/useIsConnected';
+import { useTranslation } from '@/i18n';
 import { isUnreachable } from '@/services/api/ApiError';
 import type { Draft } from '@/services/attempts/draft';
 import { tick } from '@/services/device/haptics';

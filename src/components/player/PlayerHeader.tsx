@@ -1,9 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTranslation } from '@/i18n';
 import { radius, space, textStyle, themedStyles, TOUCH_TARGET } from '@/theme';
 
 import type { OpenAttempt } from '../../../contract/api/attempts';

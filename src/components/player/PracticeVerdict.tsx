@@ -1,7 +1,7 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useTranslation } from 'react-i18next';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useTranslation } from '@/i18n';
 import { isUnreachable } from '@/services/api/ApiError';
 
 import type { PracticeFeedback } from '../../../contract/api/attempts';

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useLanguage } from '@/i18n';
+import { useLanguage, useTranslation } from '@/i18n';
 import { questionParts } from '@/services/maths/questionParts';
 import { unwrappedWidth } from '@/services/maths/typeset';
 import { space } from '@/theme';

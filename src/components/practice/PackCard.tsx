@@ -2,9 +2,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lock from 'lucide-react-native/icons/lock';
 import Play from 'lucide-react-native/icons/play';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
+import { useTranslation } from '@/i18n';
 import { unbreakable } from '@/services/maths/typeset';
 import { usePalette } from '@/theme';
 

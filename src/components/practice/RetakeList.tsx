@@ -1,9 +1,9 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { AttemptStarter } from '@/hooks/attempt/useStartAttempt';
 import { useApiQuery } from '@/hooks/useApi';
+import { useTranslation } from '@/i18n';
 
 import { SUBJECT_ICONS } from '../app/subjectIcons';
 import { Card, Column, ListRow, Sheet } from '../kit';

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import type { AttemptStarter } from '@/hooks/attempt/useStartAttempt';
 import { useErrorText } from '@/hooks/useErrorText';
+import { useTranslation } from '@/i18n';
 import { isUnreachable } from '@/services/api/ApiError';
 
 import { Dialog } from '../kit';

@@ -1,9 +1,9 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { AttemptStarter } from '@/hooks/attempt/useStartAttempt';
 import { useApiQuery } from '@/hooks/useApi';
+import { useTranslation } from '@/i18n';
 
 import type { RouteReply } from '../../../contract/api/routes';
 import { TERMS, type Subject } from '../../../contract/curriculum';

@@ -1,9 +1,9 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { Fragment, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useApiQuery } from '@/hooks/useApi';
+import { useTranslation } from '@/i18n';
 import { radius, space, themedStyles } from '@/theme';
 
 import type { Board } from '../../../contract/api/pupil';

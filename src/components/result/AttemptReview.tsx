@@ -2,9 +2,9 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useTranslation } from '@/i18n';
 import { useDates } from '@/i18n/dates';
 import { space, useTextScale } from '@/theme';
 

@@ -1,6 +1,6 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n';
 import { space } from '@/theme';
 
 import { AppText, Column, Icon, Row } from '../kit';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useTranslation } from '@/i18n';
 import { moods, radius, space, usePalette } from '@/theme';
 
 import type { ReviewedQuestion } from '../../../contract/api/attempts';

@@ -2,7 +2,8 @@ import ChartBar from 'lucide-react-native/icons/chart-bar';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/i18n';
 
 import type { AttemptResult } from '../../../contract/api/attempts';
 import { Button, SectionCard } from '../kit';

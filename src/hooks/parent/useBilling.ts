@@ -1,6 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n';
 import { hasCode } from '@/services/api/ApiError';
 import { callApi } from '@/services/api/client';
 import type { BillingService, StorePurchase } from '@/services/billing/BillingService';

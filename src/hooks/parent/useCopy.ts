@@ -1,5 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/i18n';
 
 import { showToast } from '../useToast';
 

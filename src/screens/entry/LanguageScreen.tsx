@@ -1,9 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { BrandMark } from '@/components/app/BrandMark';
 import { AppText, Card, Column, ListRow, Page } from '@/components/kit';
 import { useLanguageChange } from '@/hooks/useAccount';
-import { LANGUAGE_NAMES } from '@/i18n';
+import { LANGUAGE_NAMES, useTranslation } from '@/i18n';
 import { deviceLanguage } from '@/services/device/deviceLanguage';
 import { radius, space, themedStyles } from '@/theme';
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { KnownPupilList } from '@/components/entry/KnownPupilList';
 import { PupilSignInForm } from '@/components/entry/PupilSignInForm';
 import { AppText, Avatar, Button, Column, Page } from '@/components/kit';
+import { useTranslation } from '@/i18n';
 import { device, useDeviceStore } from '@/store/deviceStore';
 import type { KnownPupil } from '@/store/slices/pupils';
 

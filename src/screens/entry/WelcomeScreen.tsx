@@ -2,7 +2,6 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Languages from 'lucide-react-native/icons/languages';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { BrandMark } from '@/components/app/BrandMark';
@@ -19,7 +18,7 @@ import {
   Row,
   Sheet,
 } from '@/components/kit';
-import { LANGUAGE_NAMES, useLanguage } from '@/i18n';
+import { LANGUAGE_NAMES, useLanguage, useTranslation } from '@/i18n';
 import { space } from '@/theme';
 
 import { SUBJECTS } from '../../../contract/curriculum';

@@ -1,13 +1,13 @@
 import Library from 'lucide-react-native/icons/library';
 import Lock from 'lucide-react-native/icons/lock';
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText, EmptyState, Notice, QueryPage } from '@/components/kit';
 import { PackCard } from '@/components/practice/PackCard';
 import { StartFailure } from '@/components/practice/StartFailure';
 import { useStartAttempt } from '@/hooks/attempt/useStartAttempt';
 import { useApiQuery } from '@/hooks/useApi';
+import { useTranslation } from '@/i18n';
 
 import type { PackListing } from '../../../contract/api/pupil';
 import { PACK_SESSION_LENGTH } from '../../../contract/limits';

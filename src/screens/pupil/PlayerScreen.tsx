@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Page, QueryView } from '@/components/kit';
 import { AwaitingResult } from '@/components/player/AwaitingResult';
 import { Player } from '@/components/player/Player';
 import { useOpenAttempt } from '@/hooks/attempt/useOpenAttempt';
 import { finishAttempt } from '@/hooks/attempt/useOutbox';
+import { useTranslation } from '@/i18n';
 import { unsentAnswers } from '@/services/attempts/draft';
 
 import type { PupilScreenProps } from './routes';

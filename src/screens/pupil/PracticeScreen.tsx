@@ -1,6 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText, Chips, LockedState, QueryPage } from '@/components/kit';
 import { RetakeList } from '@/components/practice/RetakeList';
@@ -8,6 +7,7 @@ import { StartFailure } from '@/components/practice/StartFailure';
 import { TopicPicker } from '@/components/practice/TopicPicker';
 import { useStartAttempt } from '@/hooks/attempt/useStartAttempt';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/i18n';
 
 import { FREE_SUBJECT } from '../../../contract/curriculum';
 import { destinationsFrom, type PupilScreenProps } from './routes';

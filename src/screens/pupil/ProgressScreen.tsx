@@ -1,6 +1,5 @@
 import ChartBar from 'lucide-react-native/icons/chart-bar';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import { useTranslation } from 'react-i18next';
 
 import { StreakLine } from '@/components/home/StreakLine';
 import {
@@ -16,6 +15,7 @@ import { Leaderboard } from '@/components/progress/Leaderboard';
 import { BarRow } from '@/components/result/BarRow';
 import { percentText, ScoreRing } from '@/components/result/ScoreRing';
 import { useApiQuery } from '@/hooks/useApi';
+import { useTranslation } from '@/i18n';
 
 import type { ProgressFigures } from '../../../contract/api/pupil';
 import { PERCENT_WINDOW_DAYS } from '../../../contract/limits';

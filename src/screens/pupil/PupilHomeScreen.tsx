@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import Library from 'lucide-react-native/icons/library';
 import Target from 'lucide-react-native/icons/target';
-import { useTranslation } from 'react-i18next';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -12,6 +11,7 @@ import { AppText, Button, Column, QueryPage, Row } from '@/components/kit';
 import { useStartAttempt } from '@/hooks/attempt/useStartAttempt';
 import { useAccount } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/i18n';
 
 import type { TodayTile } from '../../../contract/api/pupil';
 import type { Subject } from '../../../contract/curriculum';

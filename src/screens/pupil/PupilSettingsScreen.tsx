@@ -1,11 +1,11 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LanguageCard } from '@/components/app/LanguageChoice';
 import { Card, Dialog, ListRow, Notice, Page } from '@/components/kit';
 import { useHasUnsentAnswers } from '@/hooks/attempt/useOutbox';
 import { leaveAccount } from '@/hooks/useAccount';
+import { useTranslation } from '@/i18n';
 
 export function PupilSettingsScreen() {
   const { t } = useTranslation();

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { AppText, Button, QueryPage } from '@/components/kit';
 import { AttemptReview } from '@/components/result/AttemptReview';
 import { useApiQuery } from '@/hooks/useApi';
+import { useTranslation } from '@/i18n';
 
 import type { PupilScreenProps } from './routes';
 

@@ -1,9 +1,8 @@
-import { getLocales } from 'expo-localization';
-
 import { LANGUAGES } from '../../../contract/curriculum';
+import { preferredLanguages } from './preferredLanguages';
 
 /** The first of the device's preferred languages that the app speaks. */
 export const deviceLanguage = () =>
-  getLocales()
-    .map(({ languageCode }) => LANGUAGES.find((language) => language === languageCode))
+  preferredLanguages()
+    .map((code) => LANGUAGES.find((language) => language === code))
     .find((language) => language !== undefined);

@@ -3,9 +3,9 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import User from 'lucide-react-native/icons/user';
-import { useTranslation } from 'react-i18next';
 
 import { AppText, Page, SectionCard } from '@/components/kit';
+import { useTranslation } from '@/i18n';
 
 /** The words must stay true to backend/src/db/schema. */
 const SECTIONS = [

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFieldPresets } from '@/components/account/useFieldPresets';
 import { FormField } from '@/components/forms/FormField';
 import { FormPage } from '@/components/forms/FormPage';
 import { AppText, Notice } from '@/components/kit';
 import { useApiForm } from '@/hooks/parent/useApiForm';
 import { enterAccount } from '@/hooks/useAccount';
+import { useTranslation } from '@/i18n';
 import { hasCode } from '@/services/api/ApiError';
 
 import { recovery } from '../../../../contract/api/parents';

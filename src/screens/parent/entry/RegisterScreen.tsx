@@ -1,5 +1,4 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useTranslation } from 'react-i18next';
 
 import { PhoneField } from '@/components/account/PhoneField';
 import { useFieldPresets } from '@/components/account/useFieldPresets';
@@ -8,7 +7,7 @@ import { FormPage } from '@/components/forms/FormPage';
 import { Button, Notice } from '@/components/kit';
 import { useApiForm } from '@/hooks/parent/useApiForm';
 import { enterAccount } from '@/hooks/useAccount';
-import { useLanguage } from '@/i18n';
+import { useLanguage, useTranslation } from '@/i18n';
 import { hasCode } from '@/services/api/ApiError';
 
 import { registration } from '../../../../contract/api/parents';

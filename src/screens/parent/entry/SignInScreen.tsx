@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFieldPresets } from '@/components/account/useFieldPresets';
 import { FormField } from '@/components/forms/FormField';
 import { AppText, Button, Card, Column, ErrorNotice, Notice, Page } from '@/components/kit';
 import { useApiForm } from '@/hooks/parent/useApiForm';
 import { enterAccount } from '@/hooks/useAccount';
+import { useTranslation } from '@/i18n';
 import { hasCode } from '@/services/api/ApiError';
 
 import { parentSignIn } from '../../../../contract/api/sessions';

@@ -1,12 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import LockOpen from 'lucide-react-native/icons/lock-open';
-import { useTranslation } from 'react-i18next';
 
 import { AccessCard } from '@/components/dashboard/AccessCard';
 import { Fact } from '@/components/family/Fact';
 import { AppText, Avatar, Button, Notice, QueryPage, Row, SectionCard } from '@/components/kit';
 import { useBilling } from '@/hooks/parent/useBilling';
 import { useDashboard } from '@/hooks/parent/useChildData';
+import { useTranslation } from '@/i18n';
 
 import type { ParentScreenProps } from '../routes';
 

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { Controller, FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { CodeCard, groupedId } from '@/components/account/CodeCard';
 import { ChildFields } from '@/components/family/ChildFields';
@@ -12,7 +11,7 @@ import { AppText, Avatar, Button, Chips, Column, FieldFrame, Page } from '@/comp
 import { useApiForm } from '@/hooks/parent/useApiForm';
 import { useFamily } from '@/hooks/parent/useFamily';
 import { useApiQuery } from '@/hooks/useApi';
-import { LANGUAGE_NAMES, useLanguage } from '@/i18n';
+import { LANGUAGE_NAMES, useLanguage, useTranslation } from '@/i18n';
 import { newUuid } from '@/services/device/newUuid';
 import { space } from '@/theme';
 

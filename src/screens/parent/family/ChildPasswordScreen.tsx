@@ -1,5 +1,4 @@
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { childPasswordForm } from '@/components/family/childForms';
 import { ChildPasswordFields } from '@/components/family/ChildPasswordFields';
@@ -7,6 +6,7 @@ import { FormPage } from '@/components/forms/FormPage';
 import { AppText } from '@/components/kit';
 import { useApiForm } from '@/hooks/parent/useApiForm';
 import { showToast } from '@/hooks/useToast';
+import { useTranslation } from '@/i18n';
 import { device } from '@/store/deviceStore';
 
 import type { ParentScreenProps } from '../routes';

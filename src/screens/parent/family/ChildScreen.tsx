@@ -1,5 +1,4 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import { useTranslation } from 'react-i18next';
 
 import { AccessCard } from '@/components/dashboard/AccessCard';
 import { CreatorActions } from '@/components/dashboard/CreatorActions';
@@ -12,6 +11,7 @@ import { LinkRequest } from '@/components/family/LinkRequest';
 import { MoveUpQuestion } from '@/components/family/MoveUpQuestion';
 import { AppText, Button, Card, EmptyState, QueryPage } from '@/components/kit';
 import { useDashboard } from '@/hooks/parent/useChildData';
+import { useTranslation } from '@/i18n';
 import { space, useLargeText } from '@/theme';
 
 import { PERCENT_WINDOW_DAYS } from '../../../../contract/limits';

@@ -1,5 +1,4 @@
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { ChildFields } from '@/components/family/ChildFields';
 import { placeOf } from '@/components/family/childForms';
@@ -10,6 +9,7 @@ import { useApiForm } from '@/hooks/parent/useApiForm';
 import { useDashboard } from '@/hooks/parent/useChildData';
 import { useApiQuery } from '@/hooks/useApi';
 import { showToast } from '@/hooks/useToast';
+import { useTranslation } from '@/i18n';
 import { device } from '@/store/deviceStore';
 
 import { childDetails, type ChildCard } from '../../../../contract/api/children';

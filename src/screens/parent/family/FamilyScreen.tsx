@@ -5,7 +5,6 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ChildOverview } from '@/components/family/ChildOverview';
 import { MoveUpQuestion } from '@/components/family/MoveUpQuestion';
@@ -23,6 +22,7 @@ import {
   Row,
 } from '@/components/kit';
 import { useFamily } from '@/hooks/parent/useFamily';
+import { useTranslation } from '@/i18n';
 import { space } from '@/theme';
 
 import type { ParentScreenProps } from '../routes';

@@ -1,9 +1,9 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useTranslation } from 'react-i18next';
 
 import { AppText, Column, EmptyState, QueryPage } from '@/components/kit';
 import { ReviewCard } from '@/components/result/ReviewCard';
 import { useTopicMistakes } from '@/hooks/parent/useChildData';
+import { useTranslation } from '@/i18n';
 
 import type { ParentScreenProps } from '../routes';
 

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { QueryPage } from '@/components/kit';
 import { AttemptReview } from '@/components/result/AttemptReview';
 import { useChildResult } from '@/hooks/parent/useChildData';
+import { useTranslation } from '@/i18n';
 
 import type { ParentScreenProps } from '../routes';
 

@@ -1,6 +1,5 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFieldPresets } from '@/components/account/useFieldPresets';
 import { FormField } from '@/components/forms/FormField';
@@ -8,6 +7,7 @@ import { FormPage } from '@/components/forms/FormPage';
 import { AppText, Button, EmptyState, Page } from '@/components/kit';
 import { useApiForm } from '@/hooks/parent/useApiForm';
 import { useFamily } from '@/hooks/parent/useFamily';
+import { useTranslation } from '@/i18n';
 
 import { codeEntry } from '../../../../contract/api/links';
 import { LINK_CODE_LENGTH } from '../../../../contract/limits';

@@ -1,12 +1,12 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LinkRequest } from '@/components/family/LinkRequest';
 import { UnlinkDialog } from '@/components/family/UnlinkDialog';
 import { AppText, Avatar, Button, Card, Column, Notice, QueryPage, Row } from '@/components/kit';
 import { useDashboard } from '@/hooks/parent/useChildData';
 import { useAccount } from '@/hooks/useAccount';
+import { useTranslation } from '@/i18n';
 
 import type { LinkedParent } from '../../../../contract/api/links';
 import { MOST_PARENTS } from '../../../../contract/limits';

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { CodeCard } from '@/components/account/CodeCard';
 import { AppText, Avatar, Button, Card, ErrorNotice, Page, Row } from '@/components/kit';
 import { useApiMutation } from '@/hooks/useApi';
+import { useTranslation } from '@/i18n';
 import { useDates } from '@/i18n/dates';
 
 import type { ParentScreenProps } from '../routes';

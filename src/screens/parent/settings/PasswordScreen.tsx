@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFieldPresets } from '@/components/account/useFieldPresets';
 import { FormField } from '@/components/forms/FormField';
 import { FormPage } from '@/components/forms/FormPage';
 import { AppText } from '@/components/kit';
 import { useApiForm } from '@/hooks/parent/useApiForm';
 import { showToast } from '@/hooks/useToast';
+import { useTranslation } from '@/i18n';
 
 import { passwordChange } from '../../../../contract/api/parents';
 

@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { PhoneField } from '@/components/account/PhoneField';
 import { useFieldPresets } from '@/components/account/useFieldPresets';
@@ -10,6 +9,7 @@ import { FormPage } from '@/components/forms/FormPage';
 import { useApiForm } from '@/hooks/parent/useApiForm';
 import { useFamily } from '@/hooks/parent/useFamily';
 import { showToast } from '@/hooks/useToast';
+import { useTranslation } from '@/i18n';
 
 import { profileChange, type ParentProfile } from '../../../../contract/api/parents';
 

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { CodeCard } from '@/components/account/CodeCard';
 import { useFieldPresets } from '@/components/account/useFieldPresets';
 import { FormField } from '@/components/forms/FormField';
 import { FormPage } from '@/components/forms/FormPage';
 import { AppText, Button, Notice, Page } from '@/components/kit';
 import { useApiForm } from '@/hooks/parent/useApiForm';
+import { useTranslation } from '@/i18n';
 
 import { passwordProof } from '../../../../contract/api/parents';
 import type { ParentScreenProps } from '../routes';

@@ -1,12 +1,12 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useTranslation } from 'react-i18next';
 
 import { SessionActions } from '@/components/account/SessionActions';
 import { LanguageCard } from '@/components/app/LanguageChoice';
 import { Avatar, Card, ListRow, Page, QueryView } from '@/components/kit';
 import { useFamily } from '@/hooks/parent/useFamily';
+import { useTranslation } from '@/i18n';
 import { readablePhone } from '@/services/phone/typedPhone';
 
 import type { ParentScreenProps } from '../routes';
