@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { moods, radius, usePalette, type ColorRole, type Mood } from '@/theme';
@@ -14,14 +15,15 @@ interface IconProps {
 }
 
 /** Decoration only: the words beside it carry the meaning. */
-export function Icon({ glyph: Drawing, size = 22, tone = 'accent', strokeWidth = 2 }: IconProps) {
+export const Icon = memo(function Icon(props: IconProps) {
+  const { glyph: Drawing, size = 22, tone = 'accent', strokeWidth = 2 } = props;
   const color = usePalette()[tone];
   return (
     <View aria-hidden>
       <Drawing size={size} color={color} strokeWidth={strokeWidth} />
     </View>
   );
-}
+});
 
 interface IconDiscProps {
   glyph: Glyph;

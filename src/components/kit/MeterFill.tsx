@@ -3,7 +3,7 @@ import { Animated, type ViewStyle } from 'react-native';
 
 import { settleSpring } from '@/theme';
 
-interface MeterFillProps {
+export interface MeterFillProps {
   percent: number;
   style: ViewStyle;
 }

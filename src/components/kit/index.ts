@@ -5,6 +5,7 @@ export { Card, Divider, SectionCard } from './Card';
 export { Chips, type ChipChoice } from './Chips';
 export { Dialog } from './Dialog';
 export { FieldFrame, PasswordField, TextField, type TextFieldProps } from './Field';
+export { Gradually } from './Gradually';
 export { disc, Icon, IconDisc, type Glyph } from './Icon';
 export { ListRow } from './ListRow';
 export { Meter } from './Meter';

@@ -33,15 +33,16 @@ interface MathTextProps {
   centered?: boolean;
   /** How much of the page's width the padding round the text takes. */
   inset?: number;
+  /** Hidden from screen readers, where what holds it has the spoken label. */
+  silent?: boolean;
 }
 
 /** The pixels that a page has for its content. */
 export const usePageWidth = () =>
   Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * space.md;
 
-export function useScaledSize(size: number) {
-  return Math.min(size * useTextScale(), Math.max(size, LARGEST_SIZE));
-}
+export const scaledSize = (size: number, textScale: number) =>
+  Math.min(size * textScale, Math.max(size, LARGEST_SIZE));
 
 /** Draws a question, option or explanation in native views, and gives it a spoken label. */
 export const MathText = memo(function MathText(props: MathTextProps) {
@@ -49,7 +50,7 @@ export const MathText = memo(function MathText(props: MathTextProps) {
   const language = useLanguage();
   const color = usePalette()[tone];
   const room = usePageWidth() - inset;
-  const wanted = useScaledSize(size);
+  const wanted = scaledSize(size, useTextScale());
 
   const lines = typeset(text, room / wanted);
   const widest = Math.max(
@@ -72,18 +73,20 @@ export const MathText = memo(function MathText(props: MathTextProps) {
   ));
 
   const spacing = { rowGap: LINE_GAP * pen.em };
+  const hidden = (
+    <View aria-hidden style={spacing}>
+      {drawn}
+    </View>
+  );
 
-  if (!text.includes('$'))
-    return (
-      <View accessible style={spacing}>
-        {drawn}
-      </View>
-    );
-  return (
+  if (props.silent) return hidden;
+  return text.includes('$') ? (
     <View accessible role="math" aria-label={spokenLabel(text, language)}>
-      <View aria-hidden style={spacing}>
-        {drawn}
-      </View>
+      {hidden}
+    </View>
+  ) : (
+    <View accessible style={spacing}>
+      {drawn}
     </View>
   );
 });

@@ -2,16 +2,18 @@ import Clock from 'lucide-react-native/icons/clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 
+import { useDraft } from '@/hooks/attempt/useDraft';
 import { useTranslation } from '@/i18n';
 import { isUnreachable } from '@/services/api/ApiError';
+import { unsentAnswers } from '@/services/attempts/draft';
 
 import { Button, Column, EmptyState, ErrorState, LoadingState, Notice, Page } from '../kit';
 import { Countdown } from './Countdown';
 
 interface AwaitingResultProps {
+  attemptId: string;
   failure: unknown;
   isTimeUp: boolean;
-  /** Given while some answers have yet to beat it. */
   deadline: number | null;
   onRetry: () => void;
   onLeave: () => void;
@@ -19,6 +21,7 @@ interface AwaitingResultProps {
 
 /** Between the last answer and the result: a spinner, or what the wait is for. */
 export function AwaitingResult({
+  attemptId,
   failure,
   isTimeUp,
   deadline,
@@ -26,6 +29,7 @@ export function AwaitingResult({
   onLeave,
 }: AwaitingResultProps) {
   const { t } = useTranslation();
+  const hasUnsent = useDraft(attemptId, (draft) => unsentAnswers(draft).length > 0);
   return (
     <Page
       title={t('result.title')}
@@ -42,7 +46,7 @@ export function AwaitingResult({
           title={t(isTimeUp ? 'player.timeUp' : 'player.queuedTitle')}
           message={t(isTimeUp ? 'player.timeUpMessage' : 'player.queuedMessage')}
         >
-          {deadline !== null && !isTimeUp && (
+          {hasUnsent && deadline !== null && !isTimeUp && (
             <Notice mood="warm" text={t('player.queuedDeadline')}>
               <Column centered>
                 <Countdown deadline={deadline} />

@@ -1,29 +1,26 @@
 import { View } from 'react-native';
 
+import { useDraft } from '@/hooks/attempt/useDraft';
 import { useTranslation } from '@/i18n';
+import { answeredPlaces } from '@/services/attempts/draft';
 import { radius, space, themedStyles, TOUCH_TARGET } from '@/theme';
 
+import type { OpenAttempt } from '../../../contract/api/attempts';
 import { AppText, Button, Sheet, Touchable } from '../kit';
 
 interface OverviewSheetProps {
-  /** For each question, whether it has an answer. */
-  answered: boolean[];
-  position: number;
+  attempt: OpenAttempt;
   onJump: (position: number) => void;
   onFinish: () => void;
   onClose: () => void;
 }
 
 /** Every question at a glance: answered ones are filled, and blanks are dashed outlines. */
-export function OverviewSheet({
-  answered,
-  position,
-  onJump,
-  onFinish,
-  onClose,
-}: OverviewSheetProps) {
+export function OverviewSheet({ attempt, onJump, onFinish, onClose }: OverviewSheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const draft = useDraft(attempt.id, (whole) => whole);
+  const answered = answeredPlaces(attempt, draft);
   return (
     <Sheet
       visible
@@ -39,7 +36,7 @@ export function OverviewSheet({
       </AppText>
       <View style={styles.grid}>
         {answered.map((isAnswered, place) => (
-          <View key={place} style={[styles.slot, place === position && styles.current]}>
+          <View key={place} style={[styles.slot, place === draft.position && styles.current]}>
             <Touchable
               aria-label={`${t('result.question', { number: place + 1 })}. ${t(isAnswered ? 'player.answered' : 'result.blank')}`}
               onPress={() => onJump(place)}

@@ -3,7 +3,9 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 
+import { useDraft, usePosition } from '@/hooks/attempt/useDraft';
 import { useTranslation } from '@/i18n';
+import { answeredPlaces } from '@/services/attempts/draft';
 import { radius, space, textStyle, themedStyles, TOUCH_TARGET } from '@/theme';
 
 import type { OpenAttempt } from '../../../contract/api/attempts';
@@ -12,8 +14,6 @@ import { Countdown } from './Countdown';
 
 interface PlayerHeaderProps {
   attempt: OpenAttempt;
-  position: number;
-  answeredCount: number;
   deadline: number | null;
   isOffline: boolean;
   onOverview: () => void;
@@ -21,32 +21,21 @@ interface PlayerHeaderProps {
 }
 
 export function PlayerHeader(props: PlayerHeaderProps) {
-  const { attempt, position, answeredCount, deadline, isOffline, onOverview, onLeave } = props;
+  const { attempt, deadline, isOffline, onOverview, onLeave } = props;
   const { t } = useTranslation();
   const styles = useStyles();
-  const total = attempt.questions.length;
   const name = attempt.title ?? t(`subjects.${attempt.subject}`);
   const cycle = attempt.cycle && t('player.cycle', { number: attempt.cycle });
 
   return (
     <>
       <Row gap="xs" style={styles.bar}>
-        <Touchable
-          testID="overview"
-          aria-label={`${t('player.position', { number: position + 1, total })}. ${t('player.overview')}`}
-          onPress={onOverview}
-          style={styles.count}
-        >
-          <AppText variant="label" testID="position" style={styles.digits}>
-            {position + 1}/{total}
-          </AppText>
-          <Icon glyph={ChevronDown} size={18} />
-        </Touchable>
+        <PositionButton attempt={attempt} onPress={onOverview} />
         <View style={styles.spring} />
         {deadline !== null && <Countdown deadline={deadline} />}
         <IconButton icon={X} tone="soft" label={t('player.leave')} onPress={onLeave} />
       </Row>
-      <Meter share={answeredCount / total} />
+      <AnsweredMeter attempt={attempt} />
       <Row gap="xs" role="status" style={styles.caption}>
         {isOffline && <Icon glyph={CloudOff} size={16} tone="warm" />}
         <AppText variant="small" tone={isOffline ? 'warm' : 'soft'} level={1} centered>
@@ -55,6 +44,33 @@ export function PlayerHeader(props: PlayerHeaderProps) {
       </Row>
     </>
   );
+}
+
+function PositionButton({ attempt, onPress }: { attempt: OpenAttempt; onPress: () => void }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [number, total] = [usePosition(attempt.id) + 1, attempt.questions.length];
+  return (
+    <Touchable
+      testID="overview"
+      aria-label={`${t('player.position', { number, total })}. ${t('player.overview')}`}
+      onPress={onPress}
+      style={styles.count}
+    >
+      <AppText variant="label" testID="position" style={styles.digits}>
+        {number}/{total}
+      </AppText>
+      <Icon glyph={ChevronDown} size={18} />
+    </Touchable>
+  );
+}
+
+function AnsweredMeter({ attempt }: { attempt: OpenAttempt }) {
+  const count = useDraft(
+    attempt.id,
+    (draft) => answeredPlaces(attempt, draft).filter(Boolean).length,
+  );
+  return <Meter share={count / attempt.questions.length} />;
 }
 
 const useStyles = themedStyles((colors) => ({

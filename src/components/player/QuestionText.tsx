@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { memo } from 'react';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLanguage, useTranslation } from '@/i18n';
@@ -28,18 +28,16 @@ function settingFor(text: string, pageWidth: number) {
 interface QuestionTextProps {
   text: string;
   number: number;
-  /** Takes the free height, which brings the answers down into thumb reach. */
-  fills: boolean;
 }
 
-export function QuestionText({ text, number, fills }: QuestionTextProps) {
+export const QuestionText = memo(function QuestionText({ text, number }: QuestionTextProps) {
   const { t } = useTranslation();
   const pageWidth = usePageWidth();
   const { prompt, body, givens } = questionParts(text);
   const isListing = prompt !== null && body.includes('\n');
   useAnnouncement(`${t('result.question', { number })}. ${spokenLabel(text, useLanguage())}`);
   return (
-    <View testID="question" aria-live="polite" style={[styles.question, fills && styles.filling]}>
+    <>
       {prompt !== null && <MathText text={prompt} size={20} bold={isListing} centered />}
       {isListing ? (
         <Card>
@@ -51,11 +49,6 @@ export function QuestionText({ text, number, fills }: QuestionTextProps) {
       {givens?.split('\n').map((given) => (
         <MathText key={given} text={given} tone="soft" centered />
       ))}
-    </View>
+    </>
   );
-}
-
-const styles = StyleSheet.create({
-  question: { minHeight: 120, justifyContent: 'center', gap: space.gap, paddingVertical: space.sm },
-  filling: { flexGrow: 1 },
 });

@@ -9,7 +9,7 @@ import { useDates } from '@/i18n/dates';
 import { space, useTextScale } from '@/theme';
 
 import type { AttemptResult } from '../../../contract/api/attempts';
-import { AppText, Card, Chips, Column, Notice, Row } from '../kit';
+import { AppText, Card, Chips, Column, Gradually, Notice, Row } from '../kit';
 import { ReviewCard } from './ReviewCard';
 import { ScoreRing } from './ScoreRing';
 import { TopicBreakdown } from './TopicBreakdown';
@@ -73,12 +73,14 @@ export function AttemptReview({ result }: { result: AttemptResult }) {
           ]}
         />
       )}
-      {result.questions.map(
-        (question, place) =>
-          (filter === 'all' || !question.isCorrect) && (
-            <ReviewCard key={question.id} question={question} number={place + 1} />
-          ),
-      )}
+      <Gradually>
+        {result.questions.map(
+          (question, place) =>
+            (filter === 'all' || !question.isCorrect) && (
+              <ReviewCard key={question.id} question={question} number={place + 1} />
+            ),
+        )}
+      </Gradually>
     </>
   );
 }

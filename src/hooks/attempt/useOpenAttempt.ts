@@ -1,8 +1,7 @@
 import { useEffect } from 'react';
 
 import { hasCode } from '@/services/api/ApiError';
-import { emptyDraft, withChoice, withSaved } from '@/services/attempts/draft';
-import { serverClock } from '@/services/clock/serverClock';
+import { emptyDraft, withSaved, type Draft } from '@/services/attempts/draft';
 import { device, useDeviceStore } from '@/store/deviceStore';
 
 import type { OpenAttempt } from '../../../contract/api/attempts';
@@ -21,14 +20,9 @@ function adopt({ id, questions, answers }: OpenAttempt, ownerId: string) {
   device().changeDraft(id, (draft) => withSaved(draft, answers));
 }
 
-export function chooseAnswer(attemptId: string, questionId: string, index: number) {
-  device().changeDraft(attemptId, (draft) =>
-    withChoice(draft, questionId, index, serverClock.now()),
-  );
-}
-
-export function moveTo(attemptId: string, position: number) {
-  device().changeDraft(attemptId, (draft) => ({ ...draft, position }));
+function stageOf(draft: Draft | undefined) {
+  if (!draft) return 'no_draft';
+  return draft.isFinishing ? 'finishing' : 'playing';
 }
 
 /** An attempt from its first question to its result. `isFresh` says that it was just fetched. */
@@ -41,7 +35,7 @@ export function useOpenAttempt(id: string, isFresh: boolean) {
     { refetchOnMount: !isFresh && 'always' },
   );
   const result = useApiQuery('GET /attempts/:id/result', { params }, { enabled: false });
-  const draft = useDeviceStore(({ drafts }) => drafts[id]);
+  const stage = useDeviceStore(({ drafts }) => stageOf(drafts[id]));
   const sendFailure = useDeviceStore(({ sendFailures }) => sendFailures[id]);
 
   const attempt = query.data;
@@ -65,5 +59,5 @@ export function useOpenAttempt(id: string, isFresh: boolean) {
     return () => device().setPlaying(null);
   }, [id]);
 
-  return { query, attempt, draft, deadline, sendFailure, hasResult, hasEnded, isTimeUp };
+  return { query, attempt, stage, deadline, sendFailure, hasResult, hasEnded, isTimeUp };
 }

@@ -72,6 +72,7 @@ function runOutbox(client: QueryClient, ownerId: string) {
   }
 
   function flush() {
+    if (isStopped) return;
     for (const [id, draft] of Object.entries(device().drafts)) {
       if (draft.ownerId === ownerId && needsSending(draft)) send(id, draft);
     }
@@ -85,7 +86,8 @@ function runOutbox(client: QueryClient, ownerId: string) {
   }
 
   const subscriptions = [
-    useDeviceStore.subscribe((now, before) => now.drafts !== before.drafts && flush()),
+    // Not at once, so that a tap is drawn before its request is made.
+    useDeviceStore.subscribe((now, before) => now.drafts !== before.drafts && setTimeout(flush)),
     onlineManager.subscribe(flushAfresh),
     focusManager.subscribe(flushAfresh),
   ];

@@ -6,14 +6,13 @@ import { Player } from '@/components/player/Player';
 import { useOpenAttempt } from '@/hooks/attempt/useOpenAttempt';
 import { finishAttempt } from '@/hooks/attempt/useOutbox';
 import { useTranslation } from '@/i18n';
-import { unsentAnswers } from '@/services/attempts/draft';
 
 import type { PupilScreenProps } from './routes';
 
 export function PlayerScreen({ navigation, route }: PupilScreenProps<'Player'>) {
   const { t } = useTranslation();
   const { attemptId, isFresh = false } = route.params;
-  const { query, attempt, draft, deadline, sendFailure, hasResult, hasEnded, isTimeUp } =
+  const { query, attempt, stage, deadline, sendFailure, hasResult, hasEnded, isTimeUp } =
     useOpenAttempt(attemptId, isFresh);
 
   useEffect(() => {
@@ -21,24 +20,25 @@ export function PlayerScreen({ navigation, route }: PupilScreenProps<'Player'>) 
   }, [hasResult, navigation, attemptId]);
 
   // An attempt with no draft is about to get one, or has just been submitted.
-  if (attempt && !draft && !sendFailure) return <Page />;
-  const isFinishing = hasEnded || draft?.isFinishing || (attempt && !draft);
+  const lacksDraft = attempt && stage === 'no_draft';
+  if (lacksDraft && !sendFailure) return <Page />;
+  const isFinishing = hasEnded || stage === 'finishing' || lacksDraft;
   if (isFinishing || isTimeUp) {
     return (
       <AwaitingResult
+        attemptId={attemptId}
         failure={isFinishing ? sendFailure : query.error}
         isTimeUp={isTimeUp}
-        deadline={draft && unsentAnswers(draft).length > 0 ? deadline : null}
+        deadline={deadline}
         onRetry={() => (isFinishing ? finishAttempt(attemptId) : query.refetch())}
         onLeave={navigation.popToTop}
       />
     );
   }
-  if (attempt && draft) {
+  if (attempt) {
     return (
       <Player
         attempt={attempt}
-        draft={draft}
         deadline={deadline}
         sendFailure={sendFailure}
         onLeave={navigation.goBack}

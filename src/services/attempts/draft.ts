@@ -1,4 +1,4 @@
-import type { SentAnswer } from '../../../contract/api/attempts';
+import type { OpenAttempt, SentAnswer } from '../../../contract/api/attempts';
 
 export interface DraftAnswer extends SentAnswer {
   /** The server has acknowledged it. */
@@ -42,6 +42,17 @@ export function withSaved(draft: Draft, saved: readonly SentAnswer[]): Draft {
   }
   return { ...draft, answers };
 }
+
+export const feedbackAt = ({ questions, feedback }: OpenAttempt, place: number) =>
+  feedback.find(({ questionId }) => questionId === questions[place]?.id);
+
+/** The option chosen at a place. In practice, the one that the server marked wins. */
+export const chosenAt = (attempt: OpenAttempt, { answers }: Draft, place: number) =>
+  (feedbackAt(attempt, place) ?? answers[attempt.questions[place]?.id ?? ''])?.chosenIndex ?? null;
+
+/** For each question, whether it has an answer. */
+export const answeredPlaces = ({ questions }: OpenAttempt, { answers }: Draft) =>
+  questions.map(({ id }) => (answers[id]?.chosenIndex ?? null) !== null);
 
 export const unsentAnswers = (draft: Draft): SentAnswer[] =>
   Object.values(draft.answers)

@@ -9,7 +9,7 @@ import { SummaryCard } from '@/components/dashboard/SummaryCard';
 import { WeakTopicsCard } from '@/components/dashboard/WeakTopicsCard';
 import { LinkRequest } from '@/components/family/LinkRequest';
 import { MoveUpQuestion } from '@/components/family/MoveUpQuestion';
-import { AppText, Button, Card, EmptyState, QueryPage } from '@/components/kit';
+import { AppText, Button, Card, EmptyState, Gradually, QueryPage } from '@/components/kit';
 import { useDashboard } from '@/hooks/parent/useChildData';
 import { useTranslation } from '@/i18n';
 import { space, useLargeText } from '@/theme';
@@ -60,39 +60,41 @@ export function ChildScreen({ navigation, route }: ParentScreenProps<'Child'>) {
                 />
               </Card>
             )}
-            {(hasRounds || weakTopics.length > 0) && (
-              <WeakTopicsCard
-                topics={weakTopics}
-                onOpen={(topicId) => navigation.navigate('Mistakes', { childId, topicId })}
-              />
-            )}
-            {hasRounds && (
-              <DaysCard
-                days={dashboard.days}
-                onOpenRound={(attemptId) => navigation.navigate('Round', { childId, attemptId })}
-              />
-            )}
-            <AccessCard access={access}>
-              {isCreator && (
-                <Button
-                  variant={access.status === 'active' ? 'secondary' : 'primary'}
-                  label={t('access.manage')}
-                  onPress={() => navigation.navigate('Access', { childId })}
+            <Gradually>
+              {(hasRounds || weakTopics.length > 0) && (
+                <WeakTopicsCard
+                  topics={weakTopics}
+                  onOpen={(topicId) => navigation.navigate('Mistakes', { childId, topicId })}
                 />
               )}
-            </AccessCard>
-            {isCreator ? (
-              <CreatorActions
-                child={child}
-                onLinkedParents={() => navigation.navigate('LinkedParents', { childId })}
-                onEdit={() => navigation.navigate('EditChild', { childId })}
-                onResetPassword={() =>
-                  navigation.navigate('ChildPassword', { childId, name, loginId })
-                }
-              />
-            ) : (
-              <LeaveAction child={child} />
-            )}
+              {hasRounds && (
+                <DaysCard
+                  days={dashboard.days}
+                  onOpenRound={(attemptId) => navigation.navigate('Round', { childId, attemptId })}
+                />
+              )}
+              <AccessCard access={access}>
+                {isCreator && (
+                  <Button
+                    variant={access.status === 'active' ? 'secondary' : 'primary'}
+                    label={t('access.manage')}
+                    onPress={() => navigation.navigate('Access', { childId })}
+                  />
+                )}
+              </AccessCard>
+              {isCreator ? (
+                <CreatorActions
+                  child={child}
+                  onLinkedParents={() => navigation.navigate('LinkedParents', { childId })}
+                  onEdit={() => navigation.navigate('EditChild', { childId })}
+                  onResetPassword={() =>
+                    navigation.navigate('ChildPassword', { childId, name, loginId })
+                  }
+                />
+              ) : (
+                <LeaveAction child={child} />
+              )}
+            </Gradually>
           </>
         );
       }}
