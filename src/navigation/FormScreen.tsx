@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import { Page, QueryView } from '@/components/kit';
 import { ApiError } from '@/services/api/ApiError';
+import type { Account } from '@/services/session/session';
 
 type FormScreens = typeof import('./formScreens');
 
@@ -16,13 +17,16 @@ const FORM_SCREENS = queryOptions({
 /** Long enough for the first screen to be painted, and shorter than it takes to read it. */
 const PRELOAD_DELAY_MS = 400;
 
-/** Downloads the forms a screen early. */
-export function useFormScreensPreload() {
+/** A parent needs the file at once, a visitor a screen later, and a pupil never. */
+export function useFormScreensPreload(role: Account['role'] | undefined) {
   const client = useQueryClient();
   useEffect(() => {
-    const timer = setTimeout(() => client.prefetchQuery(FORM_SCREENS), PRELOAD_DELAY_MS);
+    const preload = () => client.prefetchQuery(FORM_SCREENS);
+    if (role === 'parent') preload();
+    if (role) return;
+    const timer = setTimeout(preload, PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [client]);
+  }, [client, role]);
 }
 
 export function FormScreen({ name }: { name: keyof FormScreens }) {

@@ -9,7 +9,7 @@ import { openAccountCache } from '@/services/cache/accountCache';
 import type { Account } from '@/services/session/session';
 import { usePalette, useScheme } from '@/theme';
 
-import { FormScreen } from './FormScreen';
+import { FormScreen, useFormScreensPreload } from './FormScreen';
 import { PupilStack, resumedPupilState } from './PupilStack';
 import { SignedOutStack } from './SignedOutStack';
 
@@ -44,6 +44,7 @@ function RoleNavigation({ account }: ScopeProps) {
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const { page } = usePalette();
   const [initialState] = useState(() => account && resumedPupilState(account.id));
+  useFormScreensPreload(account?.role);
   if (useIsRestoring()) return null;
   return (
     <NavigationContainer

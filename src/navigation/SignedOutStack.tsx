@@ -5,7 +5,7 @@ import type { EntryRoutes } from '@/screens/entry/routes';
 import { WelcomeScreen } from '@/screens/entry/WelcomeScreen';
 import { useDeviceStore } from '@/store/deviceStore';
 
-import { FormScreen, useFormScreensPreload } from './FormScreen';
+import { FormScreen } from './FormScreen';
 import { STACK_OPTIONS } from './stackOptions';
 
 const Stack = createNativeStackNavigator<EntryRoutes>();
@@ -15,7 +15,6 @@ const ParentEntry = () => <FormScreen name="ParentEntryStack" />;
 
 export function SignedOutStack() {
   const hasLanguage = useDeviceStore(({ language }) => language !== null);
-  useFormScreensPreload();
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       {hasLanguage ? (

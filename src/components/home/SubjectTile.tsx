@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
+import { memo } from 'react';
 
 import { useTimeLeft } from '@/hooks/useTimeLeft';
 import { useTranslation } from '@/i18n';
@@ -25,7 +26,12 @@ const LOOKS = {
 /** The page width, at standard text size, that two of the longest subject name need. */
 const TWO_COLUMN_WIDTH = 324;
 
-export function SubjectTile({ tile, onOpen }: { tile: TodayTile; onOpen: () => void }) {
+interface SubjectTileProps {
+  tile: TodayTile;
+  onOpen: (tile: TodayTile) => void;
+}
+
+export const SubjectTile = memo(function SubjectTile({ tile, onOpen }: SubjectTileProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isPaired = usePageWidth() >= TWO_COLUMN_WIDTH * useTextScale();
@@ -35,7 +41,7 @@ export function SubjectTile({ tile, onOpen }: { tile: TodayTile; onOpen: () => v
   return (
     <Card
       testID={`tile-${tile.subject}`}
-      onPress={isOpen ? onOpen : undefined}
+      onPress={isOpen ? () => onOpen(tile) : undefined}
       style={[
         styles.tile,
         isPaired && styles.paired,
@@ -60,7 +66,7 @@ export function SubjectTile({ tile, onOpen }: { tile: TodayTile; onOpen: () => v
       </Column>
     </Card>
   );
-}
+});
 
 function Running({ attemptId, deadline }: { attemptId: string; deadline: string }) {
   const { t } = useTranslation();

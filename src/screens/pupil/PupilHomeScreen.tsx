@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import Library from 'lucide-react-native/icons/library';
 import Target from 'lucide-react-native/icons/target';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Greeting } from '@/components/home/Greeting';
@@ -21,21 +21,24 @@ export function PupilHomeScreen({ navigation }: PupilScreenProps<'Home'>) {
   const { t } = useTranslation();
   const account = useAccount();
   const query = useToday();
-  const destinations = destinationsFrom(navigation);
-  const starter = useStartAttempt(destinations);
+  const starter = useStartAttempt(destinationsFrom(navigation));
   const [offered, setOffered] = useState<Subject | null>(null);
   const isFocused = useIsFocused();
   if (!isFocused && offered) setOffered(null);
 
-  function open(tile: TodayTile) {
-    if (tile.state === 'done') destinations.showResult(tile.attemptId);
-    else if (tile.state === 'in_progress')
-      navigation.navigate('Player', { attemptId: tile.attemptId });
-    else {
-      starter.reset();
-      setOffered(tile.subject);
-    }
-  }
+  const { reset } = starter;
+  const open = useCallback(
+    (tile: TodayTile) => {
+      if (tile.state === 'done') navigation.navigate('Result', { attemptId: tile.attemptId });
+      else if (tile.state === 'in_progress')
+        navigation.navigate('Player', { attemptId: tile.attemptId });
+      else {
+        reset();
+        setOffered(tile.subject);
+      }
+    },
+    [navigation, reset],
+  );
 
   return (
     <QueryPage
@@ -79,7 +82,7 @@ export function PupilHomeScreen({ navigation }: PupilScreenProps<'Home'>) {
           </Column>
           <Row gap="gap" wrap style={styles.tiles}>
             {subjects.map((tile) => (
-              <SubjectTile key={tile.subject} tile={tile} onOpen={() => open(tile)} />
+              <SubjectTile key={tile.subject} tile={tile} onOpen={open} />
             ))}
           </Row>
           {offered && (
