@@ -8,6 +8,8 @@ const UNUSED_MODULES = [
   /\/zod\/v4\/(locales\/index|core\/(compile|serialize|(to-)?json-schema[\w-]*)|mini\/deserialize)\.c?js$/,
   // Searching free text for phone numbers.
   /\/libphonenumber-js\/.*\/(\w*(find|search)\w*Numbers\w*|PhoneNumber(Matcher|Search))\.js$/,
+  // On the web, the animated lists, which bring every list with them.
+  /\/react-native-web\/.*\/Animated(Flat|Section)List\.js$/,
 ];
 
 config.resolver.resolveRequest = (context, name, platform) => {
