@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { LANGUAGES } from '../contract/curriculum';
 import { PARENT_PASSWORD } from './support/api';
 import { button, dialogButton, openApp, setTextScale, shown, wordsIn } from './support/app';
+import { TOPICS } from './support/bank';
 import {
   askToLink,
   childCard,
@@ -39,6 +40,18 @@ for (const { language, scale } of VIEWS) {
     await expect(page.getByRole('dialog')).toBeVisible();
     await check(page, name);
     await dialogButton(page, closeLabel).click();
+  }
+
+  /** Which topic is weakest is left to chance, and its name must fit whichever it is. */
+  function giveTopicsTheLongestName(page: Page) {
+    const names = TOPICS.map((topic) => topic[language]).sort((a, b) => b.length - a.length);
+    return page.route(/\/(family|dashboard|mistakes|result)$/, async (route) => {
+      const response = await route.fetch();
+      const json = JSON.parse(await response.text(), (key, value) =>
+        key === 'name' && names.includes(value) ? names[0] : value,
+      );
+      await route.fulfill({ response, json });
+    });
   }
 
   test.describe(`the parent's screens in ${language}, with text at ${scale * 100}%`, () => {
@@ -143,6 +156,7 @@ for (const { language, scale } of VIEWS) {
         'approve',
       );
       await askToLink(api, await api.newParent('Gülnarə Hacıbəyova'), pupil);
+      await giveTopicsTheLongestName(page);
       await openApp(page, pupil.parent);
       await expect(childCard(page)).toBeVisible();
       await check(page, 'home');

@@ -25,6 +25,27 @@
       #root {
         display: flex;
       }
+      /* On a poor connection, shows that the app is on its way. */
+      #root:empty::before {
+        content: '';
+        width: 28px;
+        height: 28px;
+        margin: auto;
+        border: 4px solid #7c8ca5;
+        border-top-color: transparent;
+        border-radius: 50%;
+        opacity: 0;
+        animation: turn 1s linear 1s infinite;
+      }
+      @keyframes turn {
+        from {
+          opacity: 1;
+        }
+        to {
+          opacity: 1;
+          transform: rotate(1turn);
+        }
+      }
       :focus-visible {
         outline: 2px solid var(--focus);
         outline-offset: 2px;

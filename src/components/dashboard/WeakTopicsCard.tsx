@@ -39,7 +39,7 @@ export function WeakTopicsCard({ topics, onOpen }: WeakTopicsCardProps) {
                 </AppText>
               </Row>
             </Column>
-            <Icon glyph={ChevronRight} size={20} tone="soft" />
+            {!isLarge && <Icon glyph={ChevronRight} size={20} tone="soft" />}
           </Touchable>
         ))}
       </Column>

@@ -46,7 +46,7 @@ export function ChildOverview({ child, onPress }: ChildOverviewProps) {
       )}
       {weakestTopic && (
         <Row style={styles.help}>
-          <Icon glyph={Lightbulb} size={18} />
+          {!isLarge && <Icon glyph={Lightbulb} size={18} />}
           <Column fill>
             <AppText variant="caption" tone="soft">
               {t('family.helpWith')} · {t(`subjects.${weakestTopic.subject}`)}
@@ -55,7 +55,7 @@ export function ChildOverview({ child, onPress }: ChildOverviewProps) {
               {weakestTopic.name}
             </AppText>
           </Column>
-          <Icon glyph={ChevronRight} size={20} tone="soft" />
+          {!isLarge && <Icon glyph={ChevronRight} size={20} tone="soft" />}
         </Row>
       )}
     </Card>
