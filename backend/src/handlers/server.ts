@@ -38,7 +38,8 @@ export async function buildServer(
   });
   await app.register(compress, {
     encodings: ['gzip'],
-    zlibOptions: { level: constants.Z_BEST_SPEED },
+    // Replies are a few kilobytes, and zlib's default tables take longer to clear than to fill.
+    zlibOptions: { level: constants.Z_BEST_SPEED, memLevel: 6, windowBits: 13, chunkSize: 4000 },
     // A round or a result costs less to compress in one go than to set up a stream for.
     syncThreshold: 64 * 1024,
     globalDecompression: false,

@@ -1,4 +1,4 @@
-import { createHmac, randomBytes } from 'node:crypto';
+import { createHmac, randomBytes, subtle, type webcrypto } from 'node:crypto';
 import { theRow, type Database } from '../db/database';
 import { installation } from '../db/schema';
 import { DEFAULT_TERM_STARTS, type TermStarts } from '../rules/calendar';
@@ -11,6 +11,8 @@ export interface Context {
   database: Database;
   bank: Bank;
   secret: string;
+  /** Signs access tokens. Imported once, since that costs as much as checking a token. */
+  tokenKey: webcrypto.CryptoKey;
   now(): Date;
   random: Random;
   termStarts: TermStarts;
@@ -33,10 +35,14 @@ export async function createContext(
   database: Database,
   choices: ContextChoices = {},
 ): Promise<Context> {
+  const secret = await installationSecret(database);
+  const keyBytes = keyedHash({ secret }, 'access token');
+  const algorithm = { name: 'HMAC', hash: 'SHA-256' };
   return {
     database,
     bank: new Bank(database),
-    secret: await installationSecret(database),
+    secret,
+    tokenKey: await subtle.importKey('raw', keyBytes, algorithm, false, ['sign', 'verify']),
     now: () => new Date(),
     random: Math.random,
     termStarts: DEFAULT_TERM_STARTS,
@@ -46,5 +52,7 @@ export async function createContext(
 }
 
 /** A hash that nobody can reverse by trying inputs, for lack of the secret. */
-export const keyedHash = ({ secret }: Context, ...parts: (string | number)[]): Buffer =>
-  createHmac('sha256', secret).update(JSON.stringify(parts)).digest();
+export const keyedHash = (
+  { secret }: Pick<Context, 'secret'>,
+  ...parts: (string | number)[]
+): Buffer => createHmac('sha256', secret).update(JSON.stringify(parts)).digest();

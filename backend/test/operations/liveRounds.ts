@@ -15,7 +15,7 @@ const SUBJECTS = ['math', 'physics', 'logic'];
 
 /** Pupils who play round after round, and remember all that a server has acknowledged. */
 export async function enrolPupils(settings, count) {
-  const { secret, ids } = await withApi(settings, async ({ clock, newChild, context }) => {
+  const { tokenKey, ids } = await withApi(settings, async ({ clock, newChild, context }) => {
     clock.advance(-DAY);
     const first = await newChild();
     const [row] = await context.database.orm.select().from(children);
@@ -25,7 +25,7 @@ export async function enrolPupils(settings, count) {
       ...{ id: randomUUID(), loginId: `0${String(n).padStart(7, '0')}` },
     }));
     await context.database.orm.insert(children).values(copies);
-    return { secret: context.secret, ids: [first.id, ...copies.map(({ id }) => id)] };
+    return { tokenKey: context.tokenKey, ids: [first.id, ...copies.map(({ id }) => id)] };
   });
   const waiting = ids.map((id) => ({ id, subjects: [...SUBJECTS] }));
   const acknowledged = new Map();
@@ -54,7 +54,7 @@ export async function enrolPupils(settings, count) {
       const pupil = waiting.shift();
       if (!pupil) throw new Error('The test has run out of pupils');
       const caller = { id: pupil.id, role: 'child', sessionId: randomUUID() };
-      const token = await signAccessToken({ secret, now: () => new Date() }, caller);
+      const token = await signAccessToken({ tokenKey, now: () => new Date() }, caller);
       let failure;
       const call = async (name, input) => {
         const headers = { 'accept-language': 'en' };

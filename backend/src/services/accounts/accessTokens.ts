@@ -1,7 +1,7 @@
 import { errors, jwtVerify, SignJWT } from 'jose';
 import type { Role } from '../../../../contract/api/route';
 import { after, MINUTE_MS } from '../../rules/calendar';
-import { keyedHash, type Context } from '../context';
+import type { Context } from '../context';
 import { Refusal } from '../refusal';
 
 export interface Caller {
@@ -11,7 +11,6 @@ export interface Caller {
 }
 
 const LIFETIME_MS = 15 * MINUTE_MS;
-const signingKey = (context: Context) => keyedHash(context, 'access token');
 
 export function signAccessToken(
   context: Context,
@@ -22,14 +21,14 @@ export function signAccessToken(
     .setSubject(id)
     .setIssuedAt(context.now())
     .setExpirationTime(after(context.now(), LIFETIME_MS))
-    .sign(signingKey(context));
+    .sign(context.tokenKey);
 }
 
 export async function verifyAccessToken(context: Context, token: string) {
   try {
     const { payload } = await jwtVerify<{ sub: string; role: Role; sid: string; exp: number }>(
       token,
-      signingKey(context),
+      context.tokenKey,
       { algorithms: ['HS256'], currentDate: context.now() },
     );
     const caller: Caller = { id: payload.sub, role: payload.role, sessionId: payload.sid };
