@@ -12,6 +12,6 @@ export const joinWording = ({ text, options, explanation }: QuestionWording): st
   [text, explanation, ...options].join(SEPARATOR);
 
 export function splitWording(joined: string): QuestionWording {
-  const [text = '', explanation = '', ...options] = joined.split(SEPARATOR);
-  return { text, options, explanation };
+  const parts = joined.split(SEPARATOR);
+  return { text: parts[0] ?? '', options: parts.slice(2), explanation: parts[1] ?? '' };
 }

@@ -1,37 +1,33 @@
-import { and, eq, gte, inArray } from 'drizzle-orm';
 import type { Today, TodayTile } from '../../../../contract/api/pupil';
 import { SUBJECTS, type Subject } from '../../../../contract/curriculum';
-import { attempts } from '../../db/schema';
+import { readDayState } from '../../db/statements/today';
 import { accessOn, isSubjectLocked } from '../../rules/access';
 import { bakuDay, bakuMidnight, shiftDay, termOn } from '../../rules/calendar';
 import { streakOn } from '../../rules/streak';
+import { gradeOverdue } from '../attempts/grading';
 import type { Context } from '../context';
-import { settledChild } from './signedInChild';
+import { orRefuse } from '../refusal';
 
 export async function readToday(context: Context, childId: string): Promise<Today> {
-  const child = await settledChild(context, childId);
-  const catalog = await context.bank.freshCatalog();
   const now = context.now();
   const today = bakuDay(now);
-  const { term } = termOn(today, context.termStarts);
-
   // Yesterday's too: a round that is open at midnight stays on its tile until it ends.
-  const { id, subject, day, status, deadline, correct, total } = attempts;
-  const rounds = await context.database.orm
-    .select({ id, subject, day, status, deadline, correct, total })
-    .from(attempts)
-    .where(
-      and(
-        eq(attempts.childId, childId),
-        inArray(subject, SUBJECTS),
-        gte(day, shiftDay(today, -1)),
-        eq(attempts.kind, 'daily'),
-      ),
-    );
+  const since = shiftDay(today, -1);
+  const child = orRefuse(
+    await readDayState(context.database, { childId, since, now }),
+    'not_signed_in',
+  );
+  if (child.hasOverdueRound) {
+    await gradeOverdue(context, [childId]);
+    return readToday(context, childId);
+  }
+  await context.bank.reach(child.bankRevision);
+  const { catalog } = context.bank;
+  const { term } = termOn(today, context.termStarts);
 
   function tileOf(subject: Subject): TodayTile {
     const tile = { subject, isLocked: isSubjectLocked(subject, child, now) };
-    const played = rounds.filter((round) => round.subject === subject);
+    const played = child.rounds.filter((round) => round.subject === subject);
     const open = played.find((round) => round.status === 'in_progress');
     if (open?.deadline) {
       return {
@@ -59,7 +55,7 @@ export async function readToday(context: Context, childId: string): Promise<Toda
 
   return {
     pupil: {
-      id: child.id,
+      id: childId,
       firstName: child.firstName,
       grade: child.grade,
       language: child.language,
