@@ -12,6 +12,9 @@ import { mountApi } from './api';
 import { describeRoutes } from './openApi';
 import { serveWebApp } from './webApp';
 
+/** Node takes a buffer under 4 KB from its pool, and allocates a larger one afresh. */
+const POOLED_BYTES = 4000;
+
 export interface ServerChoices {
   rateLimits: RateLimits | null;
   /** Only these may say, in X-Forwarded-For, whose request they pass on. */
@@ -37,9 +40,13 @@ export async function buildServer(
     throw new Refusal('not_found');
   });
   await app.register(compress, {
-    encodings: ['gzip'],
-    // Replies are a few kilobytes, and zlib's default tables take longer to clear than to fill.
-    zlibOptions: { level: constants.Z_BEST_SPEED, memLevel: 6, windowBits: 13, chunkSize: 4000 },
+    // The apps and browsers all take Brotli, whose quickest settings cost about half of gzip's.
+    encodings: ['br', 'gzip'],
+    brotliOptions: {
+      chunkSize: POOLED_BYTES,
+      params: { [constants.BROTLI_PARAM_QUALITY]: 1, [constants.BROTLI_PARAM_LGWIN]: 15 },
+    },
+    zlibOptions: { level: constants.Z_BEST_SPEED, chunkSize: POOLED_BYTES },
     // A round or a result costs less to compress in one go than to set up a stream for.
     syncThreshold: 64 * 1024,
     globalDecompression: false,
