@@ -1,4 +1,5 @@
 import { findFromRandom, shuffled, type Random } from './chance';
+import type { SeenQuestions } from './seenQuestions';
 import type { Selectable, Shelf } from './shelves';
 
 /** A topic, and the difficulty that its questions should have. */
@@ -6,9 +7,6 @@ export interface Aim<Question extends Selectable> {
   shelf: Shelf<Question>;
   target: number;
 }
-
-/** Recently seen questions. A higher value is more recent. */
-export type SeenQuestions = ReadonlyMap<number, number>;
 
 const FARTHEST = 4;
 
@@ -93,7 +91,7 @@ export class QuestionPicker<Question extends Selectable> {
     let bestRecency = Infinity;
     for (let distance = 0; distance <= reach; distance += 1) {
       for (const question of aims.flatMap((aim) => kindsAt(aim, distance)).flat()) {
-        const recency = this.seen.get(question.question) ?? -1;
+        const recency = this.seen.recencyOf(question.question);
         if (recency < bestRecency && !this.taken.has(question.question)) {
           [best, bestRecency] = [question, recency];
         }

@@ -1,25 +1,15 @@
 import { PACK_SESSION_LENGTH } from '../../../contract/limits';
 import { shuffled, type Random } from './chance';
 import { NO_MASTERY, type Mastery } from './mastery';
-import { QuestionPicker, type SeenQuestions } from './questionPicker';
+import { QuestionPicker } from './questionPicker';
+import type { SeenQuestions } from './seenQuestions';
 import { groupBy, type Selectable, type Shelf } from './shelves';
 import { mixTopics, mostPlacesPerTopic } from './topicMix';
 import { strengthsOf } from './weakness';
 
-export const SEEN_DAYS = 30;
-
 export interface PupilHistory {
   mastery: ReadonlyMap<number, Mastery>;
   seen: SeenQuestions;
-}
-
-/** From the question numbers of recent attempts, oldest first. */
-export function seenFrom(attempts: readonly (readonly number[])[]): SeenQuestions {
-  const seen = new Map<number, number>();
-  attempts.forEach((questions, recency) =>
-    questions.forEach((number) => seen.set(number, recency)),
-  );
-  return seen;
 }
 
 /** The shelves must hold a full round between them. */

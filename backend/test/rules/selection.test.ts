@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { Dice } from '../../../content/kit/dice';
 import { masteryAfter, NO_MASTERY } from '../../src/rules/mastery';
+import { SeenQuestions } from '../../src/rules/seenQuestions';
 import { selectDailyRound } from '../../src/rules/selection';
 import { groupBy, shelve } from '../../src/rules/shelves';
 import { weakestFirst } from '../../src/rules/weakness';
@@ -21,12 +22,25 @@ function bankOf(topics, perLevel, kinds = 3) {
   );
 }
 
-function select(bank, { mastery = new Map(), seen = new Map(), day = 0, seed = 0 } = {}) {
+function select(bank, { mastery = new Map(), seen = [], day = 0, seed = 0 } = {}) {
   const dice = new Dice(String(seed));
-  return selectDailyRound(shelve(bank), { mastery, seen }, day, () => dice.fraction());
+  const history = { mastery, seen: new SeenQuestions(seen) };
+  return selectDailyRound(shelve(bank), history, day, () => dice.fraction());
 }
 
 const sizes = (round, keyOf) => [...groupBy(round, keyOf).values()].map(({ length }) => length);
+
+it('knows exactly which questions were seen, and in which attempt last', () => {
+  const number = fc.oneof(fc.nat(100), fc.nat(1_000_000));
+  const property = fc.property(fc.array(fc.array(number)), fc.array(number), (attempts, others) => {
+    const seen = new SeenQuestions(attempts);
+    for (const question of [...others, ...attempts.flat().flatMap((n) => [n, n + 1, n + 32])]) {
+      const last = attempts.findLastIndex((questions) => questions.includes(question));
+      expect([seen.has(question), seen.recencyOf(question)]).toEqual([last >= 0, last]);
+    }
+  });
+  fc.assert(property, SEEDED);
+});
 
 describe('a daily round', () => {
   it('has 25 different questions, and no seen one while an unseen one is left, on any bank', () => {
@@ -41,13 +55,11 @@ describe('a daily round', () => {
       fc.nat(),
       (drawn, seed) => {
         const bank = drawn.map((traits, number) => ({ ...traits, question: number }));
-        const seen = new Map(
-          bank.filter(({ isSeen }) => isSeen).map(({ question }) => [question, question % 7]),
-        );
+        const seen = bank.filter(({ isSeen }) => isSeen).map(({ question }) => [question]);
         const round = select(bank, { seen, seed });
         expect(new Set(round).size).toBe(25);
         expect(round.filter(({ isSeen }) => !isSeen)).toHaveLength(
-          Math.min(25, bank.length - seen.size),
+          Math.min(25, bank.length - seen.length),
         );
       },
     );
@@ -89,9 +101,9 @@ describe('a daily round', () => {
 
   it('goes one level off before it goes further, or repeats', () => {
     const bank = bankOf(1, 30);
-    const seen = new Map(
-      bank.filter(({ difficulty }) => difficulty === 2).map(({ question }) => [question, 0]),
-    );
+    const seen = bank
+      .filter(({ difficulty }) => difficulty === 2)
+      .map(({ question }) => [question]);
     expect(new Set(select(bank, { seen }).map(({ difficulty }) => difficulty))).toEqual(
       new Set([1, 3]),
     );
@@ -99,7 +111,7 @@ describe('a daily round', () => {
 
   it('repeats the least recently seen near the target once all are seen', () => {
     const bank = bankOf(1, 30);
-    const round = select(bank, { seen: new Map(bank.map(({ question }) => [question, question])) });
+    const round = select(bank, { seen: bank.map(({ question }) => [question]) });
     expect(new Set(round)).toEqual(
       new Set(bank.filter(({ difficulty }) => difficulty <= 3).slice(0, 25)),
     );

@@ -8,7 +8,8 @@ import { insertAttempt, readStartState, type StartState } from '../../db/stateme
 import { BLANK } from '../../rules/answerSheet';
 import { after, bakuDay, bakuMidnight, MINUTE_MS, shiftDay, type Day } from '../../rules/calendar';
 import { drawOptionOrder } from '../../rules/optionOrder';
-import { SEEN_DAYS, seenFrom, type PupilHistory } from '../../rules/selection';
+import { SEEN_DAYS, SeenQuestions } from '../../rules/seenQuestions';
+import type { PupilHistory } from '../../rules/selection';
 import type { BankQuestion } from '../bank/bankQuestion';
 import type { Context } from '../context';
 import { orRefuse, Refusal } from '../refusal';
@@ -101,7 +102,7 @@ export async function startAttempt(
 
     const history = {
       mastery: masteryFrom(state.mastery),
-      seen: seenFrom(state.recent.toReversed()),
+      seen: new SeenQuestions(state.recent.toReversed()),
     };
     const planned = await plan({ ...state, now, today, history, inOpenRounds });
     if (planned.questions.length === 0) throw new Refusal('no_questions');
