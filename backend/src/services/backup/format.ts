@@ -1,16 +1,13 @@
 // A backup is gzipped JSON lines: a heading, batches of rows, and an ending that counts them.
-import { createReadStream } from 'node:fs';
-import { createGunzip } from 'node:zlib';
 import * as z from 'zod/mini';
 import manifest from '../../../../package.json';
 import { failureCode } from '../../db/database';
 import { schemaVersion } from '../../db/migrations';
 import { OperatorError } from '../../operatorError';
+import { gzippedLines } from '../gzippedLines';
 
 const FORMAT = 'olympiad-practice-backup';
 const FORMAT_VERSION = 1;
-/** Far above any batch, so that a foreign file is not read into memory whole. */
-const LONGEST_LINE = 64 * 1024 * 1024;
 
 const headingShape = z.object({ format: z.literal(FORMAT), version: z.int(), schema: z.int() });
 const entryShape = z.union([
@@ -30,17 +27,6 @@ export const endingLine = (counts: RowCounts): string => `${JSON.stringify({ cou
 export const damagedFile = (file: string) =>
   new OperatorError(`${file} is cut short or damaged. Nothing was restored.`);
 
-async function* linesOf(file: string): AsyncGenerator<string> {
-  let unfinished = '';
-  for await (const text of createReadStream(file).compose(createGunzip()).setEncoding('utf8')) {
-    const [first, ...others] = (text as string).split('\n');
-    const lines = [unfinished + first, ...others];
-    unfinished = lines.pop() ?? '';
-    if (unfinished.length > LONGEST_LINE) throw new SyntaxError('The line is too long');
-    yield* lines;
-  }
-}
-
 const isUnreadable = (error: unknown) =>
   error instanceof SyntaxError ||
   error instanceof z.core.$ZodError ||
@@ -57,7 +43,7 @@ export async function* batchesIn(file: string) {
   const seen = new Map<string, number>();
   let [hasHeading, isWhole] = [false, false];
   try {
-    for await (const line of linesOf(file)) {
+    for await (const line of gzippedLines(file)) {
       if (!hasHeading) {
         checkHeading(file, line);
         hasHeading = true;

@@ -1,10 +1,8 @@
-import { createReadStream } from 'node:fs';
 import { readFile } from 'node:fs/promises';
-import { createInterface } from 'node:readline';
-import { createGunzip } from 'node:zlib';
 import { theRow, type Database } from '../../db/database';
 import { bankState } from '../../db/schema';
 import type { NumberedRow } from '../../rules/questionFile/rowReader';
+import { gzippedLines } from '../gzippedLines';
 import { loadQuestions } from './loadQuestions';
 
 export interface StarterBankFiles {
@@ -15,9 +13,7 @@ export interface StarterBankFiles {
 
 async function* rowsIn(file: string): AsyncGenerator<NumberedRow> {
   let row = 0;
-  for await (const line of createInterface({
-    input: createReadStream(file).compose(createGunzip()),
-  })) {
+  for await (const line of gzippedLines(file)) {
     yield { row: (row += 1), cells: JSON.parse(line) as NumberedRow['cells'] };
   }
 }
