@@ -8,7 +8,17 @@ import { ALL_COLUMNS } from '../../src/rules/questionFile/sheetRows';
 import { readQuestionFile } from '../../src/services/content/questionFile';
 import { questionRow } from '../support/bank';
 import { scratchFolder } from '../support/cli';
-import { checked, csvOf, refusalOf, saved, SHEET, tableOf, withSheetXml, xlsxOf } from './files';
+import {
+  checked,
+  csvOf,
+  questionsIn,
+  refusalOf,
+  saved,
+  SHEET,
+  tableOf,
+  withSheetXml,
+  xlsxOf,
+} from './files';
 
 const TABLE = tableOf([questionRow('a')]);
 const WORKBOOK = await xlsxOf(TABLE);
@@ -33,6 +43,29 @@ test('a missing file and a folder are told apart', async () => {
   const folder = scratchFolder();
   expect(await refusalOfFile(join(folder, 'bank.xlsx'))).toMatch(/^There is no file .*bank.xlsx/);
   expect(await refusalOfFile(folder)).toContain('is not a file');
+});
+
+describe('a damaged workbook', () => {
+  test('is refused or gives the same questions, whichever byte changed', async () => {
+    const sound = await questionsIn(WORKBOOK);
+    for (let place = 0; place < WORKBOOK.length; place += 1) {
+      const damaged = Buffer.from(WORKBOOK);
+      damaged[place] ^= 1 << (place % 8);
+      await questionsIn(damaged).then(
+        (questions) => expect(questions, `byte ${place}`).toEqual(sound),
+        (error) => expect(error.message, `byte ${place}`).toMatch(/workbook/),
+      );
+    }
+  });
+
+  test('is refused where it has lost the format that marks a date', async () => {
+    const date = { value: new Date('2027-01-02'), format: 'dd.mm.yyyy' };
+    const whole = await xlsxOf(tableOf([questionRow('a', { a_az: date })]));
+    const { 'xl/styles.xml': _styles, ...others } = unzipSync(whole);
+    expect(await refusalOf(checked(Buffer.from(zipSync(others))))).toMatch(
+      /is damaged.*the format of cell [A-Z]+2 is missing/,
+    );
+  });
 });
 
 describe('a workbook with several sheets', () => {

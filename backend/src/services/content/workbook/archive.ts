@@ -1,3 +1,5 @@
+import { StringDecoder } from 'node:string_decoder';
+import { crc32 } from 'node:zlib';
 import { SaxesParser } from 'saxes';
 import { fromBufferPromise, type Entry, type ZipFile } from 'yauzl';
 import { QuestionFileError } from '../../../rules/questionFile/faults';
@@ -55,7 +57,14 @@ export class Archive {
   async *chunks(path: string, encoding: 'utf8' | 'latin1'): AsyncGenerator<string> {
     const entry = this.entries.get(path);
     if (!entry) throw new Error(`it lacks ${path}`);
-    yield* (await this.zip.openReadStreamPromise(entry)).setEncoding(encoding);
+    const decoder = new StringDecoder(encoding);
+    let checksum = 0;
+    for await (const bytes of await this.zip.openReadStreamPromise(entry)) {
+      checksum = crc32(bytes as Buffer, checksum);
+      yield decoder.write(bytes as Buffer);
+    }
+    // yauzl leaves this check to its caller, and a damaged part can still unpack to valid XML.
+    if (checksum !== entry.crc32) throw new Error(`${path} fails its checksum`);
   }
 
   async readXml(path: string, listener: XmlListener): Promise<void> {

@@ -103,8 +103,11 @@ class SheetCells extends TextCollector {
     const stored = this.take();
     const value = type === 's' && stored ? this.lookups.strings[Number(stored)] : stored;
     if (value === undefined) throw new Error(`the text of cell ${this.address()} is missing`);
-    const format = this.lookups.formats[Number(style)] ?? 'General';
-    return typedInto({ type, value, formula: this.formula, format });
+    const format = this.lookups.formats[Number(style)];
+    // Only its format tells a number from a date or a percentage.
+    if (format === undefined && Number(style) > 0 && type === 'n' && value)
+      throw new Error(`the format of cell ${this.address()} is missing`);
+    return typedInto({ type, value, formula: this.formula, format: format ?? 'General' });
   }
 
   private keep(cell: Cell) {
